@@ -6,6 +6,18 @@ import { COMPLEX, UNIT_KINDS } from './unitKinds';
 /** What can make a pair join that would otherwise part: an emoji, or a consonant and its virama. */
 const JOINING_CONTEXTS = ['\u{1f600}', '\u0915\u094d'];
 
+/** Whether two code points side by side belong to two characters, whatever comes before them. */
+export function alwaysPart(left: string, right: string): boolean {
+  return (
+    left === '' ||
+    right === '' ||
+    JOINING_CONTEXTS.every(
+      (context) =>
+        countClusters(context + left + right) > countClusters(context + left),
+    )
+  );
+}
+
 /** Whether characters part at `index`, whatever lies beyond the code point on each side. */
 function isSureBoundary(text: string, index: number): boolean {
   if (index <= 0 || index >= text.length) return true;
@@ -16,12 +28,7 @@ function isSureBoundary(text: string, index: number): boolean {
     return !text.startsWith('\r\n', index - 1);
   }
   if (splitsPair(text, index)) return false;
-  const left = pointBefore(text, index);
-  const right = pointAfter(text, index);
-  return JOINING_CONTEXTS.every(
-    (context) =>
-      countClusters(context + left + right) > countClusters(context + left),
-  );
+  return alwaysPart(pointBefore(text, index), pointAfter(text, index));
 }
 
 export function sureBoundaryBefore(text: string, index: number): number {

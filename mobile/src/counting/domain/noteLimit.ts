@@ -3,6 +3,7 @@ import type { Counts, TextRange } from '../types';
 import { snapToChar } from './characters';
 import { countText } from './countText';
 import { findEdit } from './findEdit';
+import { longestFit } from './longestFit';
 import { recount } from './recount';
 
 /** Without `counts`, it counts only a text that is long enough to be in doubt. */
@@ -25,29 +26,24 @@ export function cutToNoteLimit(
 ): { text: string; caret: number } {
   const edit = findEdit(before, after, selection);
   if (!edit) return { text: after, caret: selection?.end ?? after.length };
-  const { start, afterEnd } = edit;
-  const tail = after.slice(afterEnd);
-  const head = after.slice(0, afterEnd);
-
-  let caret = start;
-  let text = after.slice(0, start) + tail;
+  const head = after.slice(0, Math.min(edit.afterEnd, MAX_NOTE_UNITS + 2));
+  const tail = after.slice(edit.afterEnd);
+  let text = after.slice(0, edit.start) + tail;
   let counts = countText(text);
-  let low = start;
-  let high = Math.min(afterEnd, MAX_NOTE_UNITS);
-  while (low < high) {
-    const middle = Math.ceil((low + high) / 2);
-    const end = Math.max(caret, snapToChar(head, middle));
-    const longer = after.slice(0, end) + tail;
-    const longerCounts = recount(text, counts, longer, {
-      start: caret,
-      beforeEnd: caret,
-      afterEnd: end,
-    });
-    if (exceedsNoteLimit(longer, longerCounts)) {
-      high = middle - 1;
-    } else {
-      [low, caret, text, counts] = [middle, end, longer, longerCounts];
-    }
-  }
+  const caret = longestFit(
+    { start: edit.start, end: head.length },
+    (index) => snapToChar(head, index),
+    (kept, end) => {
+      const longer = head.slice(0, end) + tail;
+      const longerCounts = recount(text, counts, longer, {
+        start: kept,
+        beforeEnd: kept,
+        afterEnd: end,
+      });
+      if (exceedsNoteLimit(longer, longerCounts)) return false;
+      [text, counts] = [longer, longerCounts];
+      return true;
+    },
+  );
   return { text, caret };
 }

@@ -4,7 +4,7 @@ import { countText } from './countText';
 import { skipWhitespace, skipWhitespaceBack } from './whitespace';
 
 /** Grows an edit until the text outside it cannot tell the difference. */
-function widen(before: string, edit: Edit): Edit {
+export function widen(before: string, edit: Edit): Edit {
   const start = sureBoundaryBefore(
     before,
     skipWhitespaceBack(before, edit.start) - 2,

@@ -42,3 +42,18 @@ export function splitLines(text: string): string[] {
 export function replaceBreaks(text: string, replacement: string): string {
   return text.replace(LINE_BREAK, replacement);
 }
+
+export function isBreakAt(text: string, index: number): boolean {
+  return index >= 0 && index < text.length && BREAK_UNITS.includes(text[index]);
+}
+
+/** Where the line that holds `index` starts. */
+export function lineStart(text: string, index: number): number {
+  let start = index;
+  while (start > 0 && !isBreakAt(text, start - 1)) start--;
+  return start;
+}
+
+export function dropWhitespace(text: string): string {
+  return text.replace(/\s+/g, '');
+}

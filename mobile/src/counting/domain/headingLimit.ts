@@ -1,0 +1,121 @@
+import type { HeadingLimit, HeadingUnit } from '../types';
+
+interface Bound {
+  side: 'min' | 'max';
+  /** Added to the number: "under 300" allows 299. */
+  shift?: number;
+  before?: RegExp;
+  after?: RegExp;
+}
+
+const UNITS: [HeadingUnit, RegExp][] = [
+  ['bytes', /^(?:bytes?\b|바이트)/],
+  ['words', /^(?:words?\b|단어|어절)/],
+  [
+    'chars',
+    /^(?:char(?:acter)?s?\b|글?자(?![가-힣])|글?자(?=이[내하상]|내|미만|까지|부터|에서|정도|안팎|제한|로|수))/,
+  ],
+];
+
+/** In order of precedence: "no less than" holds "less than". */
+const BOUNDS: Bound[] = [
+  {
+    side: 'min',
+    before:
+      /(?:최소한?|\bat least|\bmin(?:imum)?|\bnot? (?:less|fewer) than|≥|>=)(?: of| length)?[ .:]*$/,
+    after: /^(?:이상|부터|\+|min(?:imum)?\b|or more|at least)/,
+  },
+  {
+    side: 'max',
+    before:
+      /(?:최대한?|제한|\bat most|\bup to|\bwithin|\bmax(?:imum)?|\blimit|\bnot? more than|\bexceed|≤|<=|~)(?: of| length)?[ .:]*$/,
+    after:
+      /^(?:이내|이하|내외?|안팎|정도|까지|제한|max(?:imum)?\b|limit|or (?:less|fewer)|at most)/,
+  },
+  {
+    side: 'max',
+    shift: -1,
+    before: /\b(?:under|(?:less|fewer) than) $/,
+    after: /^미만/,
+  },
+  { side: 'min', shift: 1, before: /\b(?:over|more than) $/ },
+];
+
+const NUMBER = /(\d+(?:,\d{3})*(?:\.\d+)?[천만]?)/;
+const RANGE_SIGN = /^(?:[-‐–—−~∼〜]|to|and|에서)$/;
+const SPACES = '(?:공백|띄어쓰기|빈칸)[은는을를]? ?';
+const WITHOUT_SPACES = new RegExp(
+  `${SPACES}(?:제외|[미불]포함|없이|포함 ?(?:안|하지))|\\b(?:without|no|excl(?:uding|\\.)?|not (?:including|counting)) spaces|spaces (?:excluded|not (?:included|counted))`,
+);
+const WITH_SPACES = new RegExp(
+  `${SPACES}포함|\\b(?:with|incl(?:uding|\\.)?|counting) spaces|spaces included`,
+);
+/** All that may stand beside a number that nothing marks as a limit. */
+const FILLER =
+  /^(?:[ ,./:;()[\]]|한글|국문|영문|기준|약|각|총|필수|선택|about|approx|each|required|optional)*$/;
+
+function toNumber(written: string): number {
+  const scale = written.endsWith('만')
+    ? 10_000
+    : written.endsWith('천')
+      ? 1000
+      : 1;
+  // "1.000자" is a thousand; "1.5천자" is fifteen hundred.
+  return parseFloat(written.replace(/[,.](?=\d{3})/g, '')) * scale;
+}
+
+/** Takes a unit off the front of a text. */
+function takeUnit(text: string): [HeadingUnit | null, string] {
+  const rest = text.replace(/^ ?-?(?=[a-z])|^ /, '');
+  const found = UNITS.find(([, pattern]) => pattern.test(rest));
+  return found
+    ? [found[0], rest.replace(found[1], '').trimStart()]
+    : [null, rest];
+}
+
+/** Reads what a form writes in brackets, such as `500자 이상 1000자 이내` or `max. 650 words`. */
+export function parseLimit(written: string): HeadingLimit | null {
+  const text = written.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
+  const spaces = WITHOUT_SPACES.test(text)
+    ? false
+    : WITH_SPACES.test(text) || null;
+  const parts = text.split(NUMBER);
+  const unit = [...parts.slice(1), ...text.split(/[ ([]/)]
+    .map((part) => takeUnit(part)[0])
+    .find(Boolean);
+  if (!unit) return null;
+
+  const limit: HeadingLimit = { min: null, max: null, unit, spaces };
+  let before = parts[0];
+  let unread = before;
+  let isMarked = spaces !== null;
+  for (let at = 1; at < parts.length; at += 2) {
+    const [ownUnit, after] = takeUnit(parts[at + 1]);
+    const leading = BOUNDS.find((bound) => bound.before?.test(before));
+    const trailing = leading
+      ? undefined
+      : BOUNDS.find((bound) => bound.after?.test(after));
+    const opensRange = at + 2 < parts.length && RANGE_SIGN.test(after.trim());
+    const bound: Bound | undefined = opensRange
+      ? { side: 'min' }
+      : (leading ?? trailing);
+    const amount = toNumber(parts[at]) + (bound?.shift ?? 0);
+    before = trailing?.after ? after.replace(trailing.after, '') : after;
+    unread += before;
+    if (
+      (ownUnit ? ownUnit === unit : bound) &&
+      Number.isSafeInteger(amount) &&
+      amount > 0
+    ) {
+      limit[bound?.side ?? 'max'] ??= amount;
+    }
+    if (bound) isMarked = true;
+  }
+
+  if (!isMarked && !FILLER.test(unread)) return null;
+  const { min, max } = limit;
+  if (min === null && max === null) return null;
+  return min !== null && max !== null && min > max
+    ? { ...limit, min: max, max: min }
+    : limit;
+}
