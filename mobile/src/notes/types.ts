@@ -1,10 +1,12 @@
 import type {
   Folder,
+  LabelCollection,
   NoteContent,
   PaletteColor,
   Tag,
 } from '@inktally/contract';
 import type { StoreApi } from 'zustand/vanilla';
+import type { Replica } from './domain/entries';
 
 /** Every note reads `local` while no account is connected. */
 export type SyncState = 'local' | 'pending' | 'synced' | 'conflict';
@@ -24,7 +26,7 @@ export type NoteLabels = Pick<
   'colorId' | 'folderId' | 'tagIds' | 'target' | 'pinned'
 >;
 
-export type LabelKind = 'folders' | 'tags' | 'palette';
+export type LabelKind = LabelCollection;
 
 /** Everything that the writer keeps, without sync fields. */
 export interface Collection {
@@ -152,6 +154,8 @@ export interface NotesStore {
     StoreApi<NotesState>,
     'getState' | 'getInitialState' | 'subscribe'
   >;
+  /** For the sync engine alone. */
+  replica: Replica;
   /** Starts loading if nothing has yet, and resolves when all notes are here. */
   load(): Promise<void>;
   /** Called just after `state` has changed. Returns the way to stop. */

@@ -32,3 +32,13 @@ export class NameError extends Error {
     this.problem = problem;
   }
 }
+
+/** Runs work that the caller can do without, and tells whether it got done. */
+export async function succeeds(work: () => unknown): Promise<boolean> {
+  try {
+    await work();
+    return true;
+  } catch {
+    return false;
+  }
+}

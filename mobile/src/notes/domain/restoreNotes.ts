@@ -1,0 +1,138 @@
+import type { NoteContent } from '@inktally/contract';
+import type { RestoreMode } from '../types';
+import { mapTexts } from './batches';
+import { conflictCopyOf } from './conflictCopies';
+import type { NoteEntry } from './entries';
+import type { Ledger } from './Ledger';
+import { holds, holdsPart, latest } from './lineage';
+import {
+  differingLabels,
+  isLive,
+  nextDeletion,
+  nextSave,
+  vouchFor,
+} from './versions';
+
+/** Writes in their order: whatever gives up a text comes after all that add one. */
+export interface NotePlan {
+  added: NoteEntry[];
+  copied: NoteEntry[];
+  updated: NoteEntry[];
+  removed: NoteEntry[];
+}
+
+function emptyPlan(): NotePlan {
+  return { added: [], copied: [], updated: [], removed: [] };
+}
+
+function putBack({ catalog, crypto }: Ledger, note: NoteContent): NoteEntry {
+  return nextSave(catalog.entries.get(note.id), note, crypto.uuid());
+}
+
+function isSame(a: NoteContent, b: NoteContent): boolean {
+  return (
+    a.updatedAt === b.updatedAt &&
+    a.createdAt === b.createdAt &&
+    a.body === b.body &&
+    differingLabels(a, b).length === 0
+  );
+}
+
+/** A change of labels leaves `updatedAt` alone, so lineage settles a tie. */
+function isNewer(a: NoteContent, b: NoteContent): boolean {
+  return a.updatedAt === b.updatedAt
+    ? holds(a.lineage, b.lineage) && !holds(b.lineage, a.lineage)
+    : a.updatedAt > b.updatedAt;
+}
+
+async function planMerge(
+  ledger: Ledger,
+  plan: NotePlan,
+  stored: NoteContent,
+  incoming: NoteContent,
+): Promise<void> {
+  const takesOver = isNewer(incoming, stored);
+  const [newer, older] = takesOver ? [incoming, stored] : [stored, incoming];
+  const conflicts =
+    older.body !== newer.body &&
+    !holdsPart(newer.lineage, older.lineage, 'text');
+  if (conflicts) {
+    const { toStore, dealtWith } = await conflictCopyOf(ledger, older);
+    if (takesOver || !dealtWith) {
+      plan.copied.push(...toStore.map(({ value }) => putBack(ledger, value)));
+    }
+  }
+  if (takesOver) {
+    const entry = putBack(ledger, incoming);
+    plan.updated.push(conflicts ? { ...entry, status: 'conflict' } : entry);
+  }
+}
+
+export async function planRestore(
+  ledger: Ledger,
+  notes: readonly NoteContent[],
+  mode: RestoreMode,
+): Promise<NotePlan> {
+  const { catalog, crypto } = ledger;
+  const plan = emptyPlan();
+  await mapTexts(notes, async (note) => {
+    const incoming = await vouchFor(note, crypto);
+    const stored = catalog.live(note.id)?.value;
+    if (!stored) {
+      plan.added.push(putBack(ledger, incoming));
+    } else if (mode === 'merge') {
+      await planMerge(ledger, plan, stored, incoming);
+    } else if (!isSame(stored, incoming)) {
+      plan.updated.push(putBack(ledger, incoming));
+    }
+  });
+  if (mode === 'replace') {
+    const kept = new Set(notes.map(({ id }) => id));
+    plan.removed = [...catalog.entries.values()]
+      .filter(({ value }) => isLive(value) && !kept.has(value.id))
+      .map((entry) => nextDeletion(entry, ledger.now(), crypto.uuid()));
+  }
+  return plan;
+}
+
+/** What a restore wrote, and what it wrote over. */
+export interface RestoredNote {
+  before: NoteContent | undefined;
+  after: NoteContent;
+}
+
+export async function planUndo(
+  ledger: Ledger,
+  restored: readonly RestoredNote[],
+): Promise<NotePlan> {
+  const { catalog, crypto } = ledger;
+  const plan = emptyPlan();
+  const stillNeeded = new Set<string>();
+  for (const { before, after } of restored) {
+    const current = catalog.live(after.id);
+    const asRestored = isLive(after) && current?.value.body === after.body;
+    if (!before || !isLive(before)) {
+      if (!current || !asRestored) continue;
+      // The marker knows the saves since the restore and none from the backup,
+      // so it does not delete the note on a device that had it all along.
+      const { lineage } = current.value;
+      const since = lineage.slice(lineage.indexOf(latest(after.lineage)));
+      const known = [...(before?.lineage ?? []), ...since];
+      plan.removed.push(
+        nextDeletion(current, ledger.now(), crypto.uuid(), known),
+      );
+    } else if (!current) {
+      // A note deleted since the restore stays deleted.
+      if (!isLive(after)) plan.added.push(putBack(ledger, before));
+    } else if (asRestored) {
+      if (isSame(current.value, before)) continue;
+      plan.updated.push(putBack(ledger, before));
+    } else if (current.value.body !== before.body) {
+      const copy = await conflictCopyOf(ledger, before);
+      plan.copied.push(...copy.toStore);
+      stillNeeded.add(copy.id);
+    }
+  }
+  plan.removed = plan.removed.filter(({ value }) => !stillNeeded.has(value.id));
+  return plan;
+}
