@@ -42,8 +42,12 @@ async function bundle(entry: string): Promise<string> {
 
 /** Runs a TypeScript file on Hermes, the phones' engine, and returns what it passed to `print`. */
 export async function runOnHermes(entry: string): Promise<string> {
-  if (!binary) throw new Error(`No Hermes VM for ${process.platform} on ${process.arch}.`);
-  const hermes = join(dirname(resolve('hermes-engine-cli/package.json')), binary);
+  if (!binary)
+    throw new Error(`No Hermes VM for ${process.platform} on ${process.arch}.`);
+  const hermes = join(
+    dirname(resolve('hermes-engine-cli/package.json')),
+    binary,
+  );
   const folder = mkdtempSync(join(tmpdir(), 'inktally-hermes-'));
   try {
     const script = join(folder, 'bundle.js');
