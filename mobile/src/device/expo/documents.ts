@@ -1,0 +1,3 @@
+import type { Documents } from '../types';
+
+export const documents = {} as Documents;

@@ -1,0 +1,3 @@
+import type { DeviceGuard } from '../types';
+
+export const guard = {} as DeviceGuard;

@@ -1,0 +1,3 @@
+import type { PrivateFiles } from '../types';
+
+export const privateFiles = {} as PrivateFiles;

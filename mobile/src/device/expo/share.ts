@@ -1,0 +1,3 @@
+import type { ShareDialog } from '../types';
+
+export const share = {} as ShareDialog;

@@ -1,0 +1,4 @@
+import type { Korean } from '../../types';
+import type { sharing as english } from '../en/sharing';
+
+export const sharing: Korean<typeof english> = {};
