@@ -1,0 +1,3 @@
+import type { Documents } from '@/device/types';
+
+export const documents = {} as Documents;

@@ -1,0 +1,3 @@
+import type { DeviceGuard } from '@/device/types';
+
+export const guard = {} as DeviceGuard;

@@ -1,0 +1,3 @@
+import type { PrivateFiles } from '@/device/types';
+
+export const privateFiles = {} as PrivateFiles;

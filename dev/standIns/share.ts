@@ -1,0 +1,3 @@
+import type { ShareDialog } from '@/device/types';
+
+export const share = {} as ShareDialog;

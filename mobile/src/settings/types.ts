@@ -1,0 +1,2 @@
+/** The screens that Settings leads on to. */
+export type SettingsPage = 'Palette' | 'Folders' | 'Tags' | 'Sync' | 'Backup';

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import { TopBar } from '@/components/TopBar';
+
+export function SyncScreen({ onBack }: { onBack: () => void }): ReactNode {
+  return <TopBar title="Inktally" onBack={onBack} />;
+}

@@ -1,0 +1,10 @@
+import { render, screen } from '@testing-library/react-native';
+import { phoneServices } from '@/device/expo/phoneServices';
+import { App } from '../../App';
+
+/** Starts the app with the phone entry's services. Unmount and call again to restart it. */
+export async function renderApp() {
+  const app = render(<App services={phoneServices} />);
+  await screen.findByRole('heading', { name: 'Inktally' }, { timeout: 30_000 });
+  return app;
+}
