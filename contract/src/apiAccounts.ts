@@ -57,10 +57,11 @@ export const changePasswordRequestSchema = z.object({
 });
 export type ChangePasswordRequest = z.infer<typeof changePasswordRequestSchema>;
 
-export const deleteAccountRequestSchema = z.object({
+/** What deleting an account or replacing its recovery code takes. */
+export const passwordProofSchema = z.object({
   password: passwordSchema,
 });
-export type DeleteAccountRequest = z.infer<typeof deleteAccountRequestSchema>;
+export type PasswordProof = z.infer<typeof passwordProofSchema>;
 
 export const signInAnswerSchema = z.object({
   accessToken: z.string(),
@@ -71,8 +72,12 @@ export const signInAnswerSchema = z.object({
 });
 export type SignInAnswer = z.infer<typeof signInAnswerSchema>;
 
+export const doneAnswerSchema = z.object({ ok: z.literal(true) });
+
+export const recoveryCodeAnswerSchema = z.object({ recoveryCode: z.string() });
+
 /** Registering and recovering each give a code that is never shown again. */
-export const signInWithCodeAnswerSchema = signInAnswerSchema.extend({
-  recoveryCode: z.string(),
-});
+export const signInWithCodeAnswerSchema = signInAnswerSchema.extend(
+  recoveryCodeAnswerSchema.shape,
+);
 export type SignInWithCodeAnswer = z.infer<typeof signInWithCodeAnswerSchema>;

@@ -91,7 +91,15 @@ export const conflictAnswerSchema = apiErrorSchema.extend({
 });
 
 /** A label's write is answered with the record that stands, whoever's it is. */
-export const labelAnswerSchemas = {
+export interface LabelAnswer {
+  revision: string;
+  record: RemoteLabel;
+}
+
+export const labelAnswerSchemas: Record<
+  LabelCollection,
+  z.ZodType<LabelAnswer>
+> = {
   folders: storedAnswerSchema.extend({
     record: changesPageSchema.shape.folders.element,
   }),

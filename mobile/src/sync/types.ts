@@ -3,10 +3,10 @@ import type {
   ChangePasswordRequest,
   ChangesPage,
   Credentials,
-  DeleteAccountRequest,
   LabelCollection,
   NoteContent,
   NoteDeletion,
+  PasswordProof,
   RecoverRequest,
   RemoteLabel,
   RemoteNote,
@@ -67,7 +67,8 @@ export interface SyncClient {
   login(serverUrl: string, request: Credentials): Promise<Account>;
   recover(serverUrl: string, request: RecoverRequest): Promise<AccountWithCode>;
   changePassword(request: ChangePasswordRequest): Promise<void>;
-  deleteAccount(request: DeleteAccountRequest): Promise<void>;
+  replaceRecoveryCode(request: PasswordProof): Promise<string>;
+  deleteAccount(request: PasswordProof): Promise<void>;
   /** Drops the sign-in at once, then tells the server if it can be reached. */
   logout(): Promise<void>;
   /** Drops the sign-in with no request. */

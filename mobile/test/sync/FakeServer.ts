@@ -125,6 +125,12 @@ export class FakeServer {
     this.endSignIns(account.id, signIn);
   }
 
+  replaceRecoveryCode(signIn: FakeSignIn, password: string) {
+    const account = this.confirmed(signIn, password);
+    account.recoveryCode = `code-${++this.serial}`;
+    return account.recoveryCode;
+  }
+
   deleteAccount(signIn: FakeSignIn, password: string) {
     const { id } = this.confirmed(signIn, password);
     this.endSignIns(id);

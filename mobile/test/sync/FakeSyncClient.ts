@@ -2,10 +2,10 @@ import {
   noteMarker,
   type ChangePasswordRequest,
   type Credentials,
-  type DeleteAccountRequest,
   type LabelCollection,
   type NoteContent,
   type NoteDeletion,
+  type PasswordProof,
   type RecoverRequest,
   type RemoteLabel,
 } from '@inktally/contract';
@@ -78,7 +78,15 @@ export class FakeSyncClient implements SyncClient {
     );
   }
 
-  async deleteAccount({ password }: DeleteAccountRequest) {
+  replaceRecoveryCode({ password }: PasswordProof) {
+    return this.sendAs(
+      'replaceRecoveryCode',
+      this.signIn?.account,
+      (server, me) => server.replaceRecoveryCode(me, password),
+    );
+  }
+
+  async deleteAccount({ password }: PasswordProof) {
     await this.sendAs('deleteAccount', this.signIn?.account, (server, me) =>
       server.deleteAccount(me, password),
     );
