@@ -1,0 +1,15 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+
+/** The first port from `port` on that nothing listens to. */
+export async function freePort(port: number): Promise<number> {
+  const probe = createServer();
+  try {
+    await once(probe.listen(port, '127.0.0.1'), 'listening');
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
+    return freePort(port + 1);
+  }
+  await once(probe.close(), 'close');
+  return port;
+}
