@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
-import { TopBar } from '@/components/TopBar';
+import { EditorScreen } from '@/editor/components/EditorScreen';
 import type { RouteProps } from '../types';
 
-export function EditorRoute({ navigation }: RouteProps<'Editor'>): ReactNode {
-  return <TopBar title="Inktally" onBack={navigation.goBack} />;
+export function EditorRoute({
+  navigation,
+  route,
+}: RouteProps<'Editor'>): ReactNode {
+  return <EditorScreen {...route.params} onBack={navigation.goBack} />;
 }
