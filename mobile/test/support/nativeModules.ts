@@ -35,6 +35,15 @@ jest.mock('expo-crypto', () => {
   };
 });
 
+jest.mock('expo-secure-store', () => {
+  const values = new Map();
+  return {
+    getItemAsync: async (key) => values.get(key) ?? null,
+    setItemAsync: jest.fn(async (key, value) => void values.set(key, value)),
+    deleteItemAsync: async (key) => void values.delete(key),
+  };
+});
+
 // As on Hermes.
 delete Intl.Segmenter;
 delete Intl.PluralRules;

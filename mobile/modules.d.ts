@@ -4,3 +4,7 @@ declare module '*.ttf' {
 }
 
 declare module 'intl-pluralrules';
+
+declare module 'punycode.js' {
+  export function toASCII(domain: string): string;
+}
