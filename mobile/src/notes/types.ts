@@ -110,13 +110,15 @@ export interface StorePlugin {
 export interface SaveRequest {
   /** The note as the editor opened or last saved it; null for a new note. */
   base: Note | null;
+  /** The id for a new note, where the editor needs one before the first save. */
+  newId?: string;
   body: string;
   /** Only what the writer changed; other labels stay as they are stored. */
   labels?: Partial<NoteLabels>;
 }
 
 export interface SaveResult {
-  /** The note that now holds the text, and the `base` of the next save. */
+  /** The same note, now with this text: the `base` of the next save. */
   note: Note;
   /** Holds the text that had arrived since `base`, if any had. */
   conflictCopy: Note | null;

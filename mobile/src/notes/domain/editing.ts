@@ -13,9 +13,9 @@ import type { NoteEntry } from './entries';
 import type { Ledger } from './Ledger';
 import { differingLabels, nextSave, pickLabels } from './versions';
 
-function blankNote({ crypto, now }: Ledger): NoteContent {
+function blankNote({ crypto, now }: Ledger, id = crypto.uuid()): NoteContent {
   return {
-    id: crypto.uuid(),
+    id,
     body: '',
     colorId: null,
     folderId: null,
@@ -70,9 +70,9 @@ export async function setLabels(
 
 export async function save(
   ledger: Ledger,
-  { base, body, labels = {} }: SaveRequest,
+  { base, newId, body, labels = {} }: SaveRequest,
 ): Promise<SaveResult> {
-  const opened = base ?? blankNote(ledger);
+  const opened = base ?? blankNote(ledger, newId);
   const stored = ledger.catalog.live(opened.id)?.value;
 
   if (stored && (body === stored.body || body === opened.body)) {
