@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
-import { TopBar } from '@/components/TopBar';
+import { NamedLabelsPage } from './NamedLabelsPage';
 
 export function FoldersScreen({ onBack }: { onBack: () => void }): ReactNode {
-  return <TopBar title="Inktally" onBack={onBack} />;
+  return (
+    <NamedLabelsPage kind="folders" icon="folder-outline" onBack={onBack} />
+  );
 }
