@@ -1,3 +1,72 @@
-import type { Documents } from '../types';
+import {
+  getDocumentAsync,
+  type DocumentPickerAsset,
+} from 'expo-document-picker';
+import { Directory, File } from 'expo-file-system';
+import { distinctNames } from '../distinctNames';
+import type { Documents, PickedFile } from '../types';
+import { discard } from './discard';
 
-export const documents = {} as Documents;
+/** The folder picker rejects when it is cancelled: on Android, and on iOS. */
+const CANCELLED = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
+
+/** iOS gives paths. Android gives `content:` addresses, served by the file's provider. */
+const isPath = (uri: string): boolean => uri.startsWith('file:');
+
+async function pickFolder(): Promise<Directory | null> {
+  try {
+    return await Directory.pickDirectoryAsync();
+  } catch (error) {
+    if (CANCELLED.includes((error as { code: string }).code)) return null;
+    throw error;
+  }
+}
+
+function freeName(folder: Directory, name: string): string {
+  // A provider always makes a new document, and numbers a taken name itself.
+  if (!isPath(folder.uri)) return name;
+  const taken = folder
+    .list()
+    // iCloud lists a file that is not downloaded as ".name.icloud".
+    .map((entry) => entry.name.replace(/^\.(.+)\.icloud$/, '$1'));
+  return distinctNames(taken)(name);
+}
+
+function toPickedFile({ name, size, uri }: DocumentPickerAsset): PickedFile {
+  const file = new File(uri);
+  return {
+    name,
+    size: size ?? 0,
+    readBytes: () => file.bytes(),
+    async release() {
+      // A path is the system's copy for us. An address is the writer's own file.
+      if (isPath(uri)) discard(file);
+    },
+  };
+}
+
+export const documents: Documents = {
+  async save({ name, mimeType, bytes }) {
+    const folder = await pickFolder();
+    if (!folder) return 'cancelled';
+    const file = folder.createFile(freeName(folder, name), mimeType);
+    try {
+      file.write(bytes);
+    } catch (error) {
+      discard(file);
+      throw error;
+    }
+    return 'saved';
+  },
+
+  async pick({ mimeTypes, multiple }) {
+    const { assets } = await getDocumentAsync({
+      type: mimeTypes,
+      multiple,
+      // Android would copy a file of any size on its main thread, and iOS
+      // would make a second copy and hide where the first one is.
+      copyToCacheDirectory: false,
+    });
+    return assets?.map(toPickedFile) ?? [];
+  },
+};

@@ -1,1 +1,54 @@
-export const sharing = {};
+export const sharing = {
+  title: 'Export and share',
+  empty: 'Nothing to export yet',
+  emptyHint: 'Write something first, then copy, save or share it from here.',
+  copy: 'Copy to clipboard',
+  saveTxt: 'Save as .txt',
+  saveMd: 'Save as .md',
+  share: 'Share with another app',
+  sharesAsFile: 'This note is long, so it goes as a .txt file.',
+  saved: 'File saved',
+  refused: {
+    save: 'The file could not be saved',
+    share: 'The text could not be shared',
+  },
+  fileRefused: 'The file could not be saved or shared',
+  refusedHint:
+    'The device refused, or has no room left. Try again, or copy the text and paste it where you need it.',
+  copyInstead: 'Copy instead',
+  saveFile: 'Save to a folder',
+  shareFile: 'Share',
+  pickerRefused: 'The device did not let Inktally open your files.',
+  notesUnread: 'Your notes could not be read. Restart Inktally and try again.',
+
+  textFiles: 'Text files',
+  textFilesHint:
+    'Text files open in any app, but carry no colours, tags or targets.',
+  import: 'Import text files',
+  importHint: 'Each .txt or .md file becomes a note',
+  importing: 'Importing…',
+  imported_one: '{{count, number}} note imported',
+  imported_other: '{{count, number}} notes imported',
+  noneImported: 'Nothing was imported',
+  notImported_one: '{{count, number}} file left out',
+  notImported_other: '{{count, number}} files left out',
+  moreFiles: 'And {{amount, number}} more.',
+  causes: {
+    wrongType: 'It is not a .txt or .md file.',
+    notUtf8: 'It is not UTF-8 text. Save it again with UTF-8 as its encoding.',
+    empty: 'It has no text.',
+    tooLong: 'It is longer than a note’s {{limit, number}} characters.',
+    unreadable:
+      'It could not be read. If it is in a cloud drive, download it first.',
+    diskFull: 'The device has no room left for it.',
+    other: 'The device’s storage did not take it. Try again.',
+  },
+  exportAll: 'Export all notes',
+  exportAllHint: 'One zip, with a .txt file for each note',
+  zipping: 'Packing your notes…',
+  zipReady: 'Your zip is ready',
+  zipFailed: 'The notes could not be exported',
+  zipTooMany:
+    'A zip holds up to {{limit, number}} notes. Create a backup instead.',
+  noNotes: 'There are no notes to export yet.',
+};
