@@ -1,4 +1,72 @@
 import type { Korean } from '../../types';
 import type { statistics as english } from '../en/statistics';
 
-export const statistics: Korean<typeof english> = {};
+export const statistics: Korean<typeof english> = {
+  title: '통계',
+  noTarget: '설정한 목표 없음',
+  note: '전체',
+  selection: '선택 영역',
+  counts: {
+    charsWithSpaces: '공백 포함',
+    charsNoSpaces: '공백 제외',
+    words: '단어',
+    lines: '줄',
+    paragraphs: '문단',
+  },
+  times: '작성 {{created}} · 수정 {{edited}}',
+  notSaved: '아직 저장하지 않았어요',
+
+  why: '사이트마다 왜 다르게 셀까요?',
+  whyHint: '바이트, 원고지 매수, 읽는 시간, 글 정리',
+  intro:
+    'Inktally는 눈에 보이는 글자만 계산해요. 사이트에 따라 줄바꿈도 세거나, 바이트로 세거나, 이모지와 한글을 두 배로 세기도 해요.',
+  counting: '세는 중…',
+  byRule: '기준별 분량',
+  rules: {
+    own: 'Inktally',
+    utf16: '채용 사이트, 인스타그램, 링크드인',
+    utf16NoSpaces: '채용 사이트(공백 제외)',
+    koreanBytes: '바이트: 채용 사이트, 문자',
+    utf8: 'UTF-8 바이트: 나이스, 유튜브',
+    x: 'X',
+    bluesky: '블루스카이',
+    mastodon: '마스토돈',
+    threads: '스레드',
+    sms: '국제 SMS 건수',
+  },
+  estimates: '추정치',
+  sheets: '원고지 매수',
+  sheetsHint: '200자 원고지 기준',
+  sentences: '문장',
+  readingTime: '읽는 시간',
+  seconds: '{{seconds}}초',
+  minutes: '{{minutes}}분',
+  hours: '{{hours}}시간 {{minutes}}분',
+
+  differences: '차이가 나는 이유',
+  noDifferences: '줄바꿈, 이모지, 불필요한 공백, 숨은 문자가 없어요.',
+  kinds: {
+    lineBreaks: '줄바꿈',
+    emoji: '이모지',
+    blankLines: '빈 줄',
+    doubledSpaces: '연속된 공백',
+    trailingSpaces: '줄 끝 공백',
+    invisible: '보이지 않는 문자',
+    decomposedHangul: '자모가 분리된 한글',
+  },
+  causes: {
+    lineBreaks: '대부분의 사이트는 1~2자로 계산해요.',
+    emoji: '대부분의 사이트는 2자 이상으로 계산해요.',
+    blankLines: '빈 줄마다 줄바꿈이 하나 더 들어가요.',
+    doubledSpaces: '단어 사이에 공백이 둘 이상 있어요.',
+    trailingSpaces: '보이지 않아도 글자 수에 들어가요.',
+    invisible: '붙여 넣은 글에 섞여 오곤 해요.',
+    decomposedHangul: '한 글자가 자모 2~3개로 저장돼 있어요.',
+  },
+  places_other: '{{count, number}}곳',
+  saves: '{{amount}} 줄어요',
+  savesElsewhere: '채용 사이트 기준 {{amount}} 줄어요',
+  cleanUp: '정리',
+  cleanUpKind: '{{kind}} 정리',
+  cleaned: '{{kind}} 정리 완료',
+};

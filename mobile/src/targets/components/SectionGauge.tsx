@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { sectionOverflowRange } from '@/counting/domain/overflow';
+import type { Section, TextRange } from '@/counting/types';
+import { Gauge } from './Gauge';
+
+interface Props {
+  /** The whole note. */
+  text: string;
+  section: Section;
+  name: string;
+  onSelect: (range: TextRange) => void;
+  children: ReactNode;
+}
+
+/** An answer's reading, against its limit if it has one. */
+export function SectionGauge({
+  text,
+  section,
+  name,
+  onSelect,
+  children,
+}: Props): ReactNode {
+  if (!section.progress)
+    return <View className="min-h-touch flex-row">{children}</View>;
+
+  const selectOverflow = (): void => {
+    const range = sectionOverflowRange(text, section);
+    if (range) onSelect(range);
+  };
+  return (
+    <Gauge name={name} progress={section.progress} onPressOver={selectOverflow}>
+      {children}
+    </Gauge>
+  );
+}
