@@ -1,4 +1,35 @@
 import type { Korean } from '../../types';
 import type { history as english } from '../en/history';
 
-export const history: Korean<typeof english> = {};
+export const history: Korean<typeof english> = {
+  title: '버전 기록',
+  loading: '불러오는 중…',
+  listFailed: '이 메모의 버전 기록을 불러오지 못했어요.',
+  readFailed: '이 버전을 읽지 못했어요. 다른 버전에는 영향이 없어요.',
+  empty: '아직 이전 버전이 없어요',
+  when: '메모를 닫을 때, 글을 쓰는 동안 몇 분마다, 그리고 내용이 크게 바뀌기 전에 이 기기에 버전을 남겨요.',
+  current: '현재 내용',
+  inEditor: '편집 중',
+  older: '이전 버전 더 보기',
+  chars_other: '{{count, number}}자',
+  reasons: {
+    left: '메모를 닫을 때',
+    writing: '작성 중',
+    removal: '많이 지우기 전',
+    cleanUp: '정리하기 전',
+    pull: '동기화로 바뀌기 전',
+    restore: '복원하기 전',
+    resolve: '충돌을 해결하기 전',
+  },
+  show: '보기',
+  views: { differences: '달라진 부분', text: '전체 내용' },
+  sameAsCurrent: '현재 내용과 같은 버전이에요.',
+  onlyInVersion: '이 버전에만 있음',
+  onlyInCurrent: '현재 내용에만 있음',
+  inBoth: '양쪽에 있음',
+  showUnchanged: '같은 부분 펼치기',
+  showMore: '더 보기',
+  moreDifferences: '달라진 부분 더 보기',
+  restore: '복원',
+  restored: '선택한 버전으로 복원했어요',
+};
