@@ -48,7 +48,14 @@ export function InkText({
 }: Props): ReactNode {
   return (
     <Text
-      className={clsx(variants[variant], tones[tone], className)}
+      // Korean wraps between words, not inside them.
+      lineBreakStrategyIOS="hangul-word"
+      className={clsx(
+        'web:break-keep',
+        variants[variant],
+        tones[tone],
+        className,
+      )}
       {...rest}
     />
   );

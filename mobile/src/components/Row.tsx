@@ -24,7 +24,7 @@ interface Props {
   children?: ReactNode;
 }
 
-const MAIN = 'min-h-row shrink grow basis-36 flex-row items-center gap-3 py-2';
+const MAIN = 'min-h-row shrink grow basis-28 flex-row items-center gap-3 py-2';
 
 export function Row({
   label,

@@ -9,6 +9,8 @@ import { InkText } from './InkText';
 interface Props {
   title: string;
   subtitle?: string;
+  /** Starts the subtitle's line. */
+  badge?: ReactNode;
   /** Without it, the bar is the app's masthead. */
   onBack?: () => unknown;
   /** Controls at the right. */
@@ -18,6 +20,7 @@ interface Props {
 export function TopBar({
   title,
   subtitle,
+  badge,
   onBack,
   children,
 }: Props): ReactNode {
@@ -46,15 +49,19 @@ export function TopBar({
           >
             {title}
           </InkText>
-          {subtitle ? (
-            <InkText
-              variant={onBack ? 'caption' : 'overline'}
-              tone="muted"
-              numberOfLines={1}
-            >
-              {subtitle}
-            </InkText>
-          ) : null}
+          <View className="flex-row items-center gap-1.5">
+            {badge}
+            {subtitle ? (
+              <InkText
+                variant={onBack ? 'caption' : 'overline'}
+                tone="muted"
+                className="shrink"
+                numberOfLines={1}
+              >
+                {subtitle}
+              </InkText>
+            ) : null}
+          </View>
         </View>
         {children}
       </View>

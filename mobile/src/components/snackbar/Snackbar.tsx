@@ -1,11 +1,16 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { InkText } from '../InkText';
 import type { ShownSnack } from './showSnackbar';
 
 export function Snackbar({ snack }: { snack: ShownSnack }): ReactNode {
-  const { message, action, hide } = snack;
+  const { message, action, hide, durationMs = action ? 5000 : 3000 } = snack;
+  useEffect(() => {
+    const timer = setTimeout(hide, durationMs);
+    return () => clearTimeout(timer);
+  }, [hide, durationMs]);
+
   return (
     <View
       role="status"

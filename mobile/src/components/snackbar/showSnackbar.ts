@@ -23,12 +23,7 @@ export const useSnacks = create<readonly ShownSnack[]>(() => []);
  */
 export function showSnackbar(snack: Snack): () => void {
   const id = nextId++;
-  const timer = setTimeout(
-    hide,
-    snack.durationMs ?? (snack.action ? 5000 : 3000),
-  );
   function hide(): void {
-    clearTimeout(timer);
     useSnacks.setState((all) => all.filter((other) => other.id !== id), true);
   }
   useSnacks.setState(
