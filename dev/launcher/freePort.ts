@@ -1,7 +1,7 @@
 import { once } from 'node:events';
-import { createServer } from 'node:net';
+import { createServer, type AddressInfo } from 'node:net';
 
-/** The first port from `port` on that nothing listens to. */
+/** The first port from `port` on that nothing listens to; for 0, any. */
 export async function freePort(port: number): Promise<number> {
   const probe = createServer();
   try {
@@ -10,6 +10,7 @@ export async function freePort(port: number): Promise<number> {
     if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
     return freePort(port + 1);
   }
+  const address = probe.address() as AddressInfo;
   await once(probe.close(), 'close');
-  return port;
+  return address.port;
 }

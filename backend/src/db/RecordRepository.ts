@@ -37,6 +37,11 @@ export const PAGE_BYTES = 1_000_000;
 /** A marker can outweigh a short note, and a full account must be able to delete. */
 const MARKER_HEADROOM = 1.1;
 
+export const WRITE_RECORD = {
+  name: 'writeRecord',
+  text: 'SELECT * FROM write_record($1, $2, $3, $4, $5, $6, $7)',
+};
+
 function parsed<T>({ revision, content }: Row): Stored<T> {
   return { revision, content: JSON.parse(content) as T };
 }
@@ -105,21 +110,15 @@ export class RecordRepository {
     const { accountBytes } = this.config;
     const [row] = await this.db.query<
       Row & { outcome: 'stored' | 'kept' | 'full' | 'noAccount' }
-    >(
-      {
-        name: 'write',
-        text: 'SELECT * FROM write_record($1, $2, $3, $4, $5, $6, $7)',
-      },
-      [
-        accountId,
-        collection,
-        content.id,
-        expectedRevision,
-        content.updatedAt,
-        JSON.stringify(content),
-        Math.round(accountBytes * (isMarker(content) ? MARKER_HEADROOM : 1)),
-      ],
-    );
+    >(WRITE_RECORD, [
+      accountId,
+      collection,
+      content.id,
+      expectedRevision,
+      content.updatedAt,
+      JSON.stringify(content),
+      Math.round(accountBytes * (isMarker(content) ? MARKER_HEADROOM : 1)),
+    ]);
     switch (row.outcome) {
       case 'stored':
         return { stored: true, revision: row.revision };

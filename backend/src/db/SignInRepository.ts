@@ -23,6 +23,14 @@ export interface AccountSummary {
 /** How many answers to one refresh token stay good while none has been used. */
 const UNUSED_PAIRS = 10;
 
+export const FIND_CALLER = {
+  name: 'findCaller',
+  text: `SELECT s.id AS "signInId", s.account_id AS "accountId",
+           (SELECT epoch FROM server_epoch)
+         FROM token_pairs t JOIN sign_ins s ON s.id = t.sign_in_id
+         WHERE t.access_hash = $1 AND t.access_expires_at > now()`,
+};
+
 export class SignInRepository {
   constructor(
     private readonly db: Database,
@@ -30,16 +38,7 @@ export class SignInRepository {
   ) {}
 
   async callerOf(accessHash: Buffer): Promise<Caller | undefined> {
-    const [caller] = await this.db.query<Caller>(
-      {
-        name: 'caller',
-        text: `SELECT s.id AS "signInId", s.account_id AS "accountId",
-                 (SELECT epoch FROM server_epoch)
-               FROM token_pairs t JOIN sign_ins s ON s.id = t.sign_in_id
-               WHERE t.access_hash = $1 AND t.access_expires_at > now()`,
-      },
-      [accessHash],
-    );
+    const [caller] = await this.db.query<Caller>(FIND_CALLER, [accessHash]);
     return caller;
   }
 
