@@ -19,6 +19,8 @@ interface Props {
   children: ReactNode;
   /** Stays in view below the scrolling content. */
   footer?: ReactNode;
+  /** False when the children are a list that scrolls by itself. */
+  scrolls?: boolean;
 }
 
 /** How far the sheet rises as it opens, and how far a drag must go to close it. */
@@ -30,7 +32,13 @@ const FRAME: ViewStyle = {
 };
 
 /** A bottom sheet, open for as long as it is mounted. */
-export function Sheet({ title, onClose, children, footer }: Props): ReactNode {
+export function Sheet({
+  title,
+  onClose,
+  children,
+  footer,
+  scrolls = true,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const offset = useSharedValue(TRAVEL);
@@ -75,13 +83,17 @@ export function Sheet({ title, onClose, children, footer }: Props): ReactNode {
               </View>
             </View>
           </GestureDetector>
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="gap-4 px-5 pb-5 pt-1"
-          >
-            {children}
-          </ScrollView>
+          {scrolls ? (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="gap-4 px-5 pb-5 pt-1"
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
           {footer ? (
             <View className="gap-2 border-t border-line px-5 py-3">
               {footer}

@@ -25,6 +25,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+jest.mock('expo-file-system/legacy', () => require('./legacyFileSystem'));
+
 jest.mock('expo-crypto', () => {
   const { createHash, randomUUID } = require('node:crypto');
   return {
@@ -49,3 +51,4 @@ delete Intl.Segmenter;
 delete Intl.PluralRules;
 
 beforeEach(() => require('@react-native-async-storage/async-storage').clear());
+beforeEach(() => require('./legacyFileSystem').disk.files.clear());
