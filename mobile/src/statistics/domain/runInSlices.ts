@@ -1,5 +1,3 @@
-const SLICE_MS = 30;
-
 /**
  * Takes steps, pausing between slices for the screen to draw and answer, and
  * reports the result of each step. The first slice runs at once.
@@ -8,10 +6,11 @@ const SLICE_MS = 30;
 export function runInSlices<T>(
   steps: Iterator<T, void>,
   report: (result: T) => void,
+  sliceMs = 30,
 ): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   function runSlice(): void {
-    const until = Date.now() + SLICE_MS;
+    const until = Date.now() + sliceMs;
     for (let step = steps.next(); !step.done; step = steps.next()) {
       report(step.value);
       if (Date.now() < until) continue;

@@ -47,6 +47,7 @@ export function SectionsSheet({
   return (
     <Sheet
       title={t('targets.questions')}
+      scrolls={false}
       onClose={onClose}
       footer={
         <>
