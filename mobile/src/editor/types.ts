@@ -18,7 +18,7 @@ export interface TextState {
   selection: TextRange;
   canUndo: boolean;
   canRedo: boolean;
-  /** The latest one. */
+  /** Waiting for the field to take it. */
   placement: Placement | null;
   /** How many times text has been cut at the note limit. */
   cuts: number;
@@ -57,5 +57,11 @@ export type SheetName =
   | 'export'
   | 'more'
   | 'questions'
-  | 'history'
-  | 'conflict';
+  | 'history';
+
+export interface EditorProps {
+  /** An id that no note has yet starts a new one, in `folderId`. */
+  noteId: string;
+  folderId?: string;
+  onBack: () => void;
+}

@@ -1,10 +1,16 @@
-import { MAX_NOTE_CHARS, MAX_NOTE_UNITS, type Target } from '@inktally/contract';
+import {
+  MAX_NOTE_CHARS,
+  MAX_NOTE_UNITS,
+  type Target,
+} from '@inktally/contract';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { findEdit } from '@/counting/domain/findEdit';
+import { appendHeading } from '@/counting/domain/heading';
 import { cutToNoteLimit, exceedsNoteLimit } from '@/counting/domain/noteLimit';
 import { retally, tallyText } from '@/counting/domain/tally';
-import type { DefaultUnit, Tally, TextRange } from '@/counting/types';
+import type { DefaultUnit, Edit, Tally, TextRange } from '@/counting/types';
 import type { Snapshot, TextState } from '../types';
-import { caretAt, carryCaret } from './ranges';
+import { caretAt, carryCaret, typedEdit } from './ranges';
 import { UndoLog } from './UndoLog';
 
 export const DEBOUNCE_ABOVE_CHARS = 50_000;
@@ -22,7 +28,7 @@ export class DraftText {
     text: string,
     target: Target | null,
     defaultUnit: DefaultUnit,
-    private readonly onChange: () => void,
+    private readonly onChange: (before: string, edit: Edit) => void,
   ) {
     this.current = { text, selection: caretAt(0) };
     this.counted = tallyText(text, target, defaultUnit);
@@ -43,21 +49,13 @@ export class DraftText {
   /** The field reports its text. */
   type = (text: string): void => {
     const before = this.current;
-    if (text === before.text) return;
-    if (this.passesLimit(text)) {
-      const cut = cutToNoteLimit(before.text, text, before.selection);
-      if (cut.text !== text) {
-        this.replace(cut.text, caretAt(cut.caret));
-        this.state.setState(({ cuts }) => ({ cuts: cuts + 1 }));
-        return;
-      }
-    }
-    this.log.record(before, text, Date.now());
+    const edit = typedEdit(before, text);
+    if (!edit || this.cutShort(text, before.selection)) return;
+    this.log.record(before, text, edit, Date.now());
     // The field reports its new selection only afterwards, if at all.
-    const caret = before.selection.end + text.length - before.text.length;
-    this.current = { text, selection: caretAt(Math.max(0, caret)) };
+    this.current = { text, selection: caretAt(edit.afterEnd) };
     this.showSoon();
-    this.onChange();
+    this.onChange(before.text, edit);
   };
 
   /** The field reports its selection. */
@@ -71,12 +69,24 @@ export class DraftText {
   /** One undo step. With a selection, the field also takes the focus. */
   replace(text: string, selection?: TextRange): void {
     const before = this.current;
-    this.log.record({ ...before, selection: caretAt(before.selection.end) }, text);
+    const edit = findEdit(before.text, text);
+    if (edit) this.log.record(before, text, edit);
+    const carried = edit
+      ? carryCaret(before.selection.end, text, edit)
+      : before.selection;
     this.place(
-      { text, selection: selection ?? carryCaret(before, text) },
+      { text, selection: selection ?? carried },
       selection !== undefined,
     );
   }
+
+  addHeadings = (lines: readonly string[]): void => {
+    const text = lines.reduce(
+      (body, line) => appendHeading(body, line),
+      this.value,
+    );
+    if (!this.cutShort(text)) this.replace(text, caretAt(text.length));
+  };
 
   /** Selects a range and brings it into view. */
   reveal = (selection: TextRange): void => {
@@ -93,8 +103,17 @@ export class DraftText {
     if (snapshot) this.place(snapshot, true);
   }
 
+  /** The field has taken the placement. */
+  placed(): void {
+    this.state.setState({ placement: null });
+  }
+
   countBy(target: Target | null, defaultUnit = this.counted.defaultUnit): void {
-    if (target === this.counted.target && defaultUnit === this.counted.defaultUnit) return;
+    if (
+      target === this.counted.target &&
+      defaultUnit === this.counted.defaultUnit
+    )
+      return;
     this.counted = retally(this.counted, this.value, target, defaultUnit);
     this.show();
   }
@@ -121,14 +140,29 @@ export class DraftText {
   }
 
   private place(snapshot: Snapshot, focus: boolean): void {
+    const before = this.value;
+    const edit = findEdit(before, snapshot.text);
     this.current = snapshot;
     this.show({ placement: { ...snapshot, focus } });
-    this.onChange();
+    if (edit) this.onChange(before, edit);
+  }
+
+  /** If `text` is too long for a note, takes what fits of the insertion instead. */
+  private cutShort(text: string, replaced?: TextRange): boolean {
+    if (!this.passesLimit(text)) return false;
+    const cut = cutToNoteLimit(this.value, text, replaced);
+    if (cut.text === text) return false;
+    this.replace(cut.text, caretAt(cut.caret));
+    this.state.setState(({ cuts }) => ({ cuts: cuts + 1 }));
+    return true;
   }
 
   private passesLimit(text: string): boolean {
     if (text.length > MAX_NOTE_UNITS) return true;
-    return text.length > MAX_NOTE_CHARS && exceedsNoteLimit(text, this.count(text).counts);
+    return (
+      text.length > MAX_NOTE_CHARS &&
+      exceedsNoteLimit(text, this.count(text).counts)
+    );
   }
 
   private count(text: string): Tally {

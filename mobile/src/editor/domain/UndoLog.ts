@@ -1,5 +1,4 @@
-import { findEdit } from '@/counting/domain/findEdit';
-import type { TextRange } from '@/counting/types';
+import type { Edit, TextRange } from '@/counting/types';
 import type { Snapshot } from '../types';
 import {
   applyChange,
@@ -60,23 +59,17 @@ export class UndoLog {
   }
 
   /** Without `typedAt`, the change is a step of its own. */
-  record(before: Snapshot, after: string, typedAt: number | null = null): void {
-    const { text, selection } = before;
-    const selected = selection.end > selection.start;
-    const least = findEdit(text, after);
-    if (!least) return;
-    // A caret can be stale, so it only chooses between edits of the same size.
-    const atCaret = findEdit(text, after, selection) ?? least;
-    const { start, beforeEnd, afterEnd } =
-      selected || atCaret.beforeEnd - atCaret.start === least.beforeEnd - least.start
-        ? atCaret
-        : least;
-
+  record(
+    { text, selection }: Snapshot,
+    after: string,
+    { start, beforeEnd, afterEnd }: Edit,
+    typedAt: number | null = null,
+  ): void {
     let step: Step = {
       start,
       removed: copyOut(text, { start, end: beforeEnd }),
       inserted: copyOut(after, { start, end: afterEnd }),
-      selected,
+      selected: typedAt !== null && selection.end > selection.start,
       typedAt: afterEnd - start < BURST_UNITS ? typedAt : null,
     };
     let last = this.done.at(-1);
@@ -110,7 +103,10 @@ export class UndoLog {
     if (!step) return null;
     this.push(step);
     this.endBurst();
-    return { text: applyChange(text, step), selection: caretAt(insertedEnd(step)) };
+    return {
+      text: applyChange(text, step),
+      selection: caretAt(insertedEnd(step)),
+    };
   }
 
   private endBurst(): void {

@@ -20,7 +20,9 @@ function removedEnd({ start, removed }: Change): number {
 
 export function applyChange(text: string, change: Change): string {
   return (
-    text.slice(0, change.start) + change.inserted + text.slice(removedEnd(change))
+    text.slice(0, change.start) +
+    change.inserted +
+    text.slice(removedEnd(change))
   );
 }
 

@@ -1,20 +1,17 @@
 import type { ReactNode } from 'react';
-import { useServices } from '@/device/useServices';
-import { LibraryScreen } from '@/library/components/LibraryScreen';
-import type { RouteProps } from '../types';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/EmptyState';
+import { NotesList } from '../NotesList';
+import { useIsWide } from '../useIsWide';
 
-export function HomeRoute({ navigation }: RouteProps<'Home'>): ReactNode {
-  const { crypto } = useServices();
+export function HomeRoute(): ReactNode {
+  const { t } = useTranslation();
+  if (!useIsWide()) return <NotesList />;
   return (
-    <LibraryScreen
-      onOpenNote={(noteId) => navigation.navigate('Editor', { noteId })}
-      onNewNote={(folderId) =>
-        navigation.navigate('Editor', {
-          noteId: crypto.uuid(),
-          ...(folderId && { folderId }),
-        })
-      }
-      onOpenSettings={() => navigation.navigate('Settings')}
+    <EmptyState
+      icon="create-outline"
+      title={t('common.noNoteOpen')}
+      hint={t('common.noNoteOpenHint')}
     />
   );
 }

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { InkText } from '@/components/InkText';
+import type { DraftText } from '../domain/DraftText';
+import { CountFigure } from './CountFigure';
+
+const SHOWN = ['charsWithSpaces', 'charsNoSpaces', 'words', 'lines'] as const;
+
+export function CountBar({ text }: { text: DraftText }): ReactNode {
+  const { t } = useTranslation();
+  const defaultUnit = useStore(text.state, ({ tally }) => tally.defaultUnit);
+  return (
+    <View className="flex-row py-1.5">
+      {SHOWN.map((name) => {
+        const strong = name === defaultUnit;
+        return (
+          <View key={name} accessible className="min-w-0 flex-1 items-center">
+            <CountFigure text={text} name={name} strong={strong} />
+            <InkText
+              variant={strong ? 'captionStrong' : 'caption'}
+              tone={strong ? 'ink' : 'muted'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {t(`editor.counts.${name}`)}
+            </InkText>
+          </View>
+        );
+      })}
+    </View>
+  );
+}

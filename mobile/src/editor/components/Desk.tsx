@@ -1,0 +1,88 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '@/components/IconButton';
+import { usePreference } from '@/preferences/hooks/usePreferences';
+import type { Draft } from '../domain/Draft';
+import { useSignals } from '../hooks/useSignals';
+import type { SheetName } from '../types';
+import { CountBar } from './CountBar';
+import { DraftNotice } from './DraftNotice';
+import { EditorHeader } from './EditorHeader';
+import { EditorSheet } from './EditorSheet';
+import { LimitBars } from './LimitBars';
+import { NoteField } from './NoteField';
+import { SaveButton } from './SaveButton';
+import { SelectionCount } from './SelectionCount';
+import { Toolbar } from './Toolbar';
+import { UndoButtons } from './UndoButtons';
+
+interface Props {
+  draft: Draft;
+  onCompare: (copyId: string) => unknown;
+  onBack: () => void;
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
+
+/** The field with its bars. Each part watches its own share of the draft, so typing never renders this. */
+export function Desk({ draft, onCompare, onBack }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const { text } = draft;
+  const savesByHand = usePreference('autoSaveSec') === 0;
+  const [startsEmpty] = useState(text.value === '');
+  const [sheet, setSheet] = useState<SheetName | null>(null);
+  useSignals(text);
+
+  function open(name: SheetName): void {
+    text.show();
+    setSheet(name);
+  }
+
+  return (
+    // The keyboard covers the home bar, and so the padding that clears it.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={styles.fill}
+    >
+      <EditorHeader draft={draft} onBack={onBack}>
+        <View className="-mr-2 flex-row items-center">
+          <UndoButtons text={text} />
+          {savesByHand && <SaveButton draft={draft} />}
+          <IconButton
+            icon="ellipsis-vertical"
+            size={20}
+            label={t('editor.more')}
+            onPress={() => open('more')}
+          />
+        </View>
+      </EditorHeader>
+      <DraftNotice draft={draft} onCompare={onCompare} />
+      <NoteField text={text} autoFocus={startsEmpty} />
+      <SelectionCount text={text} />
+      <View
+        className="border-t border-line bg-bar"
+        style={{ paddingBottom: bottom }}
+      >
+        <View className="w-full max-w-column self-center">
+          <LimitBars text={text} onOpenQuestions={() => open('questions')} />
+          <CountBar text={text} />
+          <View className="mx-4 h-px bg-line-strong" />
+          <Toolbar text={text} onOpen={open} />
+        </View>
+      </View>
+      {sheet && (
+        <EditorSheet
+          name={sheet}
+          draft={draft}
+          onOpen={open}
+          onClose={() => setSheet(null)}
+        />
+      )}
+    </KeyboardAvoidingView>
+  );
+}
