@@ -50,7 +50,8 @@ export class DraftText {
   type = (text: string): void => {
     const before = this.current;
     const edit = typedEdit(before, text);
-    if (!edit || this.cutShort(text, before.selection)) return;
+    if (!edit) return;
+    if (this.cutShort(text, { start: edit.start, end: edit.beforeEnd })) return;
     this.log.record(before, text, edit, Date.now());
     // The field reports its new selection only afterwards, if at all.
     this.current = { text, selection: caretAt(edit.afterEnd) };
