@@ -18,7 +18,9 @@ import { BackupRoute } from './routes/BackupRoute';
 import { EditorRoute } from './routes/EditorRoute';
 import { HomeRoute } from './routes/HomeRoute';
 import { SettingsRoute } from './routes/SettingsRoute';
+import { SplitLayout } from './SplitLayout';
 import type { Routes } from './types';
+import { useIsWide } from './useIsWide';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -26,6 +28,7 @@ export function AppStack(): ReactNode {
   const { t } = useTranslation();
   const { name, colors } = useTheme();
   const { left, right } = useSafeAreaInsets();
+  const isWide = useIsWide();
   const still = useReducedMotion();
   const theme = useMemo<Theme>(
     () => ({
@@ -43,10 +46,11 @@ export function AppStack(): ReactNode {
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       <Stack.Navigator
+        layout={(props) => <SplitLayout {...props} />}
         screenOptions={{
           headerShown: false,
           animation: still ? 'none' : 'default',
-          contentStyle: { paddingLeft: left, paddingRight: right },
+          contentStyle: { paddingLeft: isWide ? 0 : left, paddingRight: right },
         }}
       >
         <Stack.Screen name="Home" component={HomeRoute} />

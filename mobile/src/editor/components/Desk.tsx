@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/IconButton';
-import { usePreference } from '@/preferences/hooks/usePreferences';
 import type { Draft } from '../domain/Draft';
 import { useSignals } from '../hooks/useSignals';
 import type { SheetName } from '../types';
@@ -14,10 +13,8 @@ import { EditorHeader } from './EditorHeader';
 import { EditorSheet } from './EditorSheet';
 import { LimitBars } from './LimitBars';
 import { NoteField } from './NoteField';
-import { SaveButton } from './SaveButton';
 import { SelectionCount } from './SelectionCount';
-import { Toolbar } from './Toolbar';
-import { UndoButtons } from './UndoButtons';
+import { FULL_TOOLBAR_WIDTH, Toolbar } from './Toolbar';
 
 interface Props {
   draft: Draft;
@@ -32,7 +29,7 @@ export function Desk({ draft, onCompare, onBack }: Props): ReactNode {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const { text } = draft;
-  const savesByHand = usePreference('autoSaveSec') === 0;
+  const isNarrow = useWindowDimensions().width < FULL_TOOLBAR_WIDTH;
   const [startsEmpty] = useState(text.value === '');
   const [sheet, setSheet] = useState<SheetName | null>(null);
   useSignals(text);
@@ -42,6 +39,13 @@ export function Desk({ draft, onCompare, onBack }: Props): ReactNode {
     setSheet(name);
   }
 
+  const more = (
+    <IconButton
+      icon="ellipsis-horizontal"
+      label={t('editor.more')}
+      onPress={() => open('more')}
+    />
+  );
   return (
     // The keyboard covers the home bar, and so the padding that clears it.
     <KeyboardAvoidingView
@@ -49,17 +53,8 @@ export function Desk({ draft, onCompare, onBack }: Props): ReactNode {
       keyboardVerticalOffset={-bottom}
       style={styles.fill}
     >
-      <EditorHeader draft={draft} onBack={onBack}>
-        <View className="-mr-2 flex-row items-center">
-          <UndoButtons text={text} />
-          {savesByHand && <SaveButton draft={draft} />}
-          <IconButton
-            icon="ellipsis-vertical"
-            size={20}
-            label={t('editor.more')}
-            onPress={() => open('more')}
-          />
-        </View>
+      <EditorHeader draft={draft} isNarrow={isNarrow} onBack={onBack}>
+        {isNarrow && more}
       </EditorHeader>
       <DraftNotice draft={draft} onCompare={onCompare} />
       <NoteField text={text} autoFocus={startsEmpty} />
@@ -72,7 +67,9 @@ export function Desk({ draft, onCompare, onBack }: Props): ReactNode {
           <LimitBars text={text} onOpenQuestions={() => open('questions')} />
           <CountBar text={text} />
           <View className="mx-4 h-px bg-line-strong" />
-          <Toolbar text={text} onOpen={open} />
+          <Toolbar text={text} onOpen={open}>
+            {!isNarrow && more}
+          </Toolbar>
         </View>
       </View>
       {sheet && (

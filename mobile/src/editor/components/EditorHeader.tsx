@@ -6,17 +6,26 @@ import { TopBar } from '@/components/TopBar';
 import { ColorDot } from '@/labels/components/ColorDot';
 import { useLabelsOf } from '@/labels/hooks/useLabelsOf';
 import { useNoteWords } from '@/notes/hooks/useNoteWords';
+import { usePreference } from '@/preferences/hooks/usePreferences';
 import type { Draft } from '../domain/Draft';
+import { SaveButton } from './SaveButton';
 import { StatusPill } from './StatusPill';
+import { UndoButtons } from './UndoButtons';
 
 interface Props {
   draft: Draft;
+  isNarrow: boolean;
   onBack: () => void;
-  /** Controls at the right. */
+  /** Further controls at the right. */
   children: ReactNode;
 }
 
-export function EditorHeader({ draft, onBack, children }: Props): ReactNode {
+export function EditorHeader({
+  draft,
+  isNarrow,
+  onBack,
+  children,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const words = useNoteWords();
   const { note, labels, status } = useStore(draft.state);
@@ -24,23 +33,32 @@ export function EditorHeader({ draft, onBack, children }: Props): ReactNode {
   const title = useStore(draft.text.state, ({ tally }) =>
     words.title({ body: tally.text, conflictOf: note?.conflictOf ?? null }),
   );
+  const savesByHand = usePreference('autoSaveSec') === 0;
+  const isCrowded = isNarrow || savesByHand;
+  const pill = <StatusPill draft={draft} />;
+
   return (
     <TopBar
       title={status === 'empty' ? t('editor.newNote') : title}
       subtitle={summary}
       onBack={onBack}
       badge={
-        <View className="min-h-6 flex-row items-center gap-1.5">
-          <StatusPill draft={draft} />
+        <>
+          {isCrowded && pill}
           {color && (
             <View accessible role="img" aria-label={color.name}>
               <ColorDot hex={color.hex} />
             </View>
           )}
-        </View>
+        </>
       }
     >
-      {children}
+      {!isCrowded && pill}
+      <View className="flex-row items-center">
+        <UndoButtons text={draft.text} />
+        {savesByHand && <SaveButton draft={draft} iconOnly={isNarrow} />}
+        {children}
+      </View>
     </TopBar>
   );
 }

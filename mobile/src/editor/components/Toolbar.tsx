@@ -4,6 +4,7 @@ import { Keyboard, ScrollView } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { IconButton } from '@/components/IconButton';
 import { useCopy } from '@/components/useCopy';
+import { sizes } from '@/design-system/tokens/metrics';
 import type { DraftText } from '../domain/DraftText';
 import type { SheetName } from '../types';
 
@@ -16,12 +17,17 @@ const TOOLS = [
   ['export', 'share-outline'],
 ] as const;
 
+/** Room for the tools, Copy all and one more button. */
+export const FULL_TOOLBAR_WIDTH = (TOOLS.length + 2) * sizes.touch;
+
 interface Props {
   text: DraftText;
   onOpen: (sheet: SheetName) => void;
+  /** The last button, until the keyboard needs its place. */
+  children: ReactNode;
 }
 
-export function Toolbar({ text, onOpen }: Props): ReactNode {
+export function Toolbar({ text, onOpen, children }: Props): ReactNode {
   const { t } = useTranslation();
   const copy = useCopy();
   const isTyping = useKeyboardState(({ isVisible }) => isVisible);
@@ -47,12 +53,14 @@ export function Toolbar({ text, onOpen }: Props): ReactNode {
         label={t('editor.tools.copy')}
         onPress={() => copy(text.value)}
       />
-      {isTyping && (
+      {isTyping ? (
         <IconButton
           icon="chevron-down"
           label={t('editor.tools.hideKeyboard')}
           onPress={() => Keyboard.dismiss()}
         />
+      ) : (
+        children
       )}
     </ScrollView>
   );

@@ -8,7 +8,7 @@ import { Draft } from '../domain/Draft';
 /** One draft for as long as the component is mounted. Typing in it causes no render. */
 export function useDraft(noteId: string, folderId?: string): Draft {
   const store = useNotesStore();
-  const versions = useDraftVersions();
+  const versions = useDraftVersions(noteId);
   const autoSaveSec = usePreference('autoSaveSec');
   const defaultUnit =
     usePreference('countMode') === 'noSpaces'

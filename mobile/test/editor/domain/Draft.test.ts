@@ -170,10 +170,12 @@ describe('a new note', () => {
 });
 
 describe('on a full disk', () => {
+  const LONGER = 'longer than before '.repeat(50);
+
   async function setUpFull() {
     const parts = await setUp();
     parts.storage.capacityBytes = 0;
-    parts.draft.text.type('much longer than before');
+    parts.draft.text.type(LONGER);
     return parts;
   }
 
@@ -187,7 +189,7 @@ describe('on a full disk', () => {
     storage.capacityBytes = Infinity;
     await vi.advanceTimersByTimeAsync(10_000);
     expect(state()).toMatchObject({ status: 'saved', failure: null });
-    expect(bodiesOf(store)).toEqual(['much longer than before']);
+    expect(bodiesOf(store)).toEqual([LONGER]);
   });
 
   test('leaving asks after each failure, until the writer stays or discards', async () => {

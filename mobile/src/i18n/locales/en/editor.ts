@@ -49,7 +49,7 @@ export const editor = {
     tags: 'Tags',
     target: 'Target',
     statistics: 'Statistics',
-    export: 'Export or share',
+    export: 'Export and share',
     copy: 'Copy all',
     hideKeyboard: 'Hide keyboard',
   },
