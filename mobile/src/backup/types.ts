@@ -1,4 +1,4 @@
-import type { Collection } from '@/notes/types';
+import type { Collection, RestoreReceipt } from '@/notes/types';
 import type { BackupSettings } from './domain/backupSchema';
 
 export interface Backup extends Collection {
@@ -30,3 +30,13 @@ export type BackupFault =
     };
 
 export type BackupReading = { backup: Backup } | { fault: BackupFault };
+
+export interface Restoration extends RestoreReceipt {
+  settings: 'kept' | 'restored' | 'failed';
+}
+
+/** A checked file, waiting for Merge or Replace all. */
+export interface ChosenBackup {
+  fileName: string;
+  backup: Backup;
+}

@@ -8,7 +8,10 @@ import { useCopy } from './useCopy';
 interface Offer {
   file: OutgoingFile;
   title: string;
-  message: string;
+  /** How many notes the file holds. */
+  notes: number;
+  /** How many stored records it lacks because they could not be read. */
+  unreadable: number;
   /** What to offer for the clipboard once the system has refused the file. */
   asText: () => string;
 }
@@ -27,7 +30,12 @@ export function useOfferFile(): (offer: Offer) => Promise<OfferOutcome> {
     { value: 'copy', label: t('sharing.copyInstead'), kind: 'secondary' },
   ] as const;
 
-  return async ({ file, title, message, asText }) => {
+  return async ({ file, title, notes, unreadable, asText }) => {
+    const message = [
+      file.name,
+      t('sharing.holds', { count: notes }),
+      ...(unreadable > 0 ? [t('sharing.leftOut', { count: unreadable })] : []),
+    ].join('\n');
     let refused = false;
     for (;;) {
       const answer = await ask(

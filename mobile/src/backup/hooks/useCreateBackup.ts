@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ask } from '@/components/dialog/ask';
+import { tell } from '@/components/dialog/tell';
 import { useJob, type JobStep } from '@/components/job/useJob';
 import { useOfferFile, type OfferOutcome } from '@/components/useOfferFile';
 import { useNotesStore } from '@/notes/hooks/useNotesStore';
@@ -20,41 +20,27 @@ export function useCreateBackup(): BackupCreation {
   const offerFile = useOfferFile();
   const { step, run } = useJob();
 
-  const tellFailure = (message: string): Promise<null> =>
-    ask<never>({
-      title: t('backup.createFailed'),
-      message,
-      answers: [],
-      dismissLabel: t('common.close'),
-    });
+  const tellFailure = (message: string): Promise<undefined> =>
+    tell(t('backup.createFailed'), message);
 
   async function createBackup(): Promise<OfferOutcome> {
     const outcome = await run(async (track) => {
-      const { file, count } = await track(
-        t('backup.creating'),
-        async (report) => {
-          const collection = await store.snapshot();
-          const settings = preferences.state.getState();
-          return {
-            count: collection.notes.length,
-            file: await writeBackup(
-              { ...collection, settings, exportedAt: Date.now() },
-              report,
-            ),
-          };
-        },
+      const backup = {
+        ...(await store.snapshot()),
+        settings: preferences.state.getState(),
+        exportedAt: Date.now(),
+      };
+      const file = await track(t('backup.creating'), (report) =>
+        writeBackup(backup, report),
       );
       if (!file)
         return tellFailure(t('backup.tooMuch', { limit: MAX_BACKUP_MB }));
 
-      const lines = [t('backup.holds', { count }), file.name];
-      const { length: unreadable } = store.state.getState().unreadable;
-      if (unreadable > 0)
-        lines.push(t('backup.leftOut', { count: unreadable }));
       return offerFile({
         file,
         title: t('backup.ready'),
-        message: lines.join('\n'),
+        notes: backup.notes.length,
+        unreadable: store.state.getState().unreadable.length,
         asText: () => new TextDecoder().decode(file.bytes),
       });
     }).catch(() => tellFailure(t('sharing.notesUnread')));

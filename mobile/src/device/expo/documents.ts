@@ -3,15 +3,13 @@ import {
   type DocumentPickerAsset,
 } from 'expo-document-picker';
 import { Directory, File } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { distinctNames } from '../distinctNames';
 import type { Documents, PickedFile } from '../types';
 import { discard } from './discard';
 
 /** The folder picker rejects when it is cancelled: on Android, and on iOS. */
 const CANCELLED = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
-
-/** iOS gives paths. Android gives `content:` addresses, served by the file's provider. */
-const isPath = (uri: string): boolean => uri.startsWith('file:');
 
 async function pickFolder(): Promise<Directory | null> {
   try {
@@ -23,8 +21,8 @@ async function pickFolder(): Promise<Directory | null> {
 }
 
 function freeName(folder: Directory, name: string): string {
-  // A provider always makes a new document, and numbers a taken name itself.
-  if (!isPath(folder.uri)) return name;
+  // Android always makes a new document, and numbers a taken name itself.
+  if (Platform.OS === 'android') return name;
   const taken = folder
     .list()
     // iCloud lists a file that is not downloaded as ".name.icloud".
@@ -39,8 +37,8 @@ function toPickedFile({ name, size, uri }: DocumentPickerAsset): PickedFile {
     size: size ?? 0,
     readBytes: () => file.bytes(),
     async release() {
-      // A path is the system's copy for us. An address is the writer's own file.
-      if (isPath(uri)) discard(file);
+      // iOS hands over a copy, and Android the writer's own file.
+      if (Platform.OS === 'ios') discard(file);
     },
   };
 }

@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
-import { TopBar } from '@/components/TopBar';
+import { BackupScreen } from '@/backup/components/BackupScreen';
+import { TextFilesGroup } from '@/sharing/components/TextFilesGroup';
 import type { RouteProps } from '../types';
 
 export function BackupRoute({ navigation }: RouteProps<'Backup'>): ReactNode {
-  return <TopBar title="Inktally" onBack={navigation.goBack} />;
+  return (
+    <BackupScreen synced={false} onBack={navigation.goBack}>
+      <TextFilesGroup />
+    </BackupScreen>
+  );
 }

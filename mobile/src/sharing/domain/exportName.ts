@@ -14,7 +14,7 @@ const LEADING = /^[\s.]+/;
 
 /** As much of `text` as every file system takes for a name. It may be empty. */
 export function safeName(text: string): string {
-  const visible = text.replace(HIDDEN, '').replace(/\t/g, ' ');
+  const visible = text.replace(HIDDEN, '').replace(/\t/g, ' ').normalize();
   let name = sliceChars(sanitize(visible).replace(LEADING, ''), NAME_CHARS);
   while (utf8Bytes(name) > NAME_BYTES) {
     name = name.slice(0, snapToChar(name, name.length - 1));

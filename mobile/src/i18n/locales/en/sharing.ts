@@ -1,5 +1,5 @@
 export const sharing = {
-  title: 'Export and share',
+  title: 'Export or share',
   empty: 'Nothing to export yet',
   emptyHint: 'Write something first, then copy, save or share it from here.',
   copy: 'Copy to clipboard',
@@ -16,6 +16,11 @@ export const sharing = {
   refusedHint:
     'The device refused, or has no room left. Try again, or copy the text and paste it where you need it.',
   copyInstead: 'Copy instead',
+  holds_one: 'It holds {{count, number}} note.',
+  holds_other: 'It holds {{count, number}} notes.',
+  leftOut_one: '{{count, number}} item that could not be read is not in it.',
+  leftOut_other:
+    '{{count, number}} items that could not be read are not in it.',
   saveFile: 'Save to a folder',
   shareFile: 'Share',
   pickerRefused: 'The device did not let Inktally open your files.',
@@ -32,7 +37,6 @@ export const sharing = {
   noneImported: 'Nothing was imported',
   notImported_one: '{{count, number}} file left out',
   notImported_other: '{{count, number}} files left out',
-  moreFiles: 'And {{amount, number}} more.',
   causes: {
     wrongType: 'It is not a .txt or .md file.',
     notUtf8: 'It is not UTF-8 text. Save it again with UTF-8 as its encoding.',
@@ -50,5 +54,5 @@ export const sharing = {
   zipFailed: 'The notes could not be exported',
   zipTooMany:
     'A zip holds up to {{limit, number}} notes. Create a backup instead.',
-  noNotes: 'There are no notes to export yet.',
+  noNotes: 'Write or import a note first.',
 };

@@ -19,6 +19,8 @@ export const sharing: Korean<typeof english> = {
   refusedHint:
     '기기에서 허용하지 않았거나 저장 공간이 부족해요. 다시 시도하거나, 내용을 복사해서 붙여 넣어 보세요.',
   copyInstead: '대신 복사하기',
+  holds_other: '메모 {{count, number}}개를 담았어요.',
+  leftOut_other: '읽을 수 없는 항목 {{count, number}}개는 담지 못했어요.',
   saveFile: '폴더에 저장',
   shareFile: '공유',
   pickerRefused: '기기에서 파일 선택 창을 열지 못했어요.',
@@ -33,7 +35,6 @@ export const sharing: Korean<typeof english> = {
   imported_other: '메모 {{count, number}}개를 가져왔어요',
   noneImported: '가져온 메모가 없어요',
   notImported_other: '가져오지 못한 파일 {{count, number}}개',
-  moreFiles: '이 밖에 {{amount, number}}개가 더 있어요.',
   causes: {
     wrongType: '.txt나 .md 파일이 아니에요.',
     notUtf8:
@@ -51,5 +52,5 @@ export const sharing: Korean<typeof english> = {
   zipFailed: '메모를 내보내지 못했어요',
   zipTooMany:
     'zip 파일에는 메모를 {{limit, number}}개까지 담을 수 있어요. 대신 백업을 만들어 주세요.',
-  noNotes: '아직 내보낼 메모가 없어요.',
+  noNotes: '먼저 메모를 쓰거나 가져와 보세요.',
 };
