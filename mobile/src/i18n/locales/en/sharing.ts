@@ -1,5 +1,5 @@
 export const sharing = {
-  title: 'Export or share',
+  title: 'Export and share',
   empty: 'Nothing to export yet',
   emptyHint: 'Write something first, then copy, save or share it from here.',
   copy: 'Copy to clipboard',
