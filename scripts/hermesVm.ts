@@ -19,8 +19,7 @@ const binary = BINARIES[`${process.platform}-${process.arch}`];
 /** Whether npm has a Hermes VM for this machine. */
 export const hasHermes = binary !== undefined;
 
-/** The VM on npm knows no classes, and gets `let` in loops silently wrong. */
-async function bundle(entry: string): Promise<string> {
+export async function bundle(entry: string): Promise<string> {
   const { outputFiles } = await build({
     entryPoints: [entry],
     bundle: true,
@@ -28,7 +27,12 @@ async function bundle(entry: string): Promise<string> {
     target: 'es2019',
     write: false,
   });
-  const lowered = await transformAsync(outputFiles[0].text, {
+  return outputFiles[0].text;
+}
+
+/** The VM on npm knows no classes, and gets `let` in loops silently wrong. */
+async function lower(code: string): Promise<string> {
+  const lowered = await transformAsync(code, {
     babelrc: false,
     configFile: false,
     compact: false,
@@ -51,7 +55,7 @@ export async function runOnHermes(entry: string): Promise<string> {
   const folder = mkdtempSync(join(tmpdir(), 'inktally-hermes-'));
   try {
     const script = join(folder, 'bundle.js');
-    writeFileSync(script, await bundle(entry));
+    writeFileSync(script, await lower(await bundle(entry)));
     return execFileSync(hermes, ['-w', '-O', script], { encoding: 'utf8' });
   } finally {
     rmSync(folder, { recursive: true });

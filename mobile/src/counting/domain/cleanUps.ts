@@ -1,6 +1,6 @@
 import { pointAfter, pointBefore } from './codePoints';
-import { alwaysPart, snapToChar } from './characters';
-import { BREAK_UNITS, isBlank, lineStart } from './whitespace';
+import { alwaysPart } from './segmenter';
+import { BREAK_UNITS, breakEnd, isBlank, lineStart } from './whitespace';
 
 export const CLEAN_UP_KINDS = [
   'blankLines',
@@ -49,7 +49,7 @@ const CLEAN_UPS: Record<
     fixFor: (text) => (gap, at) => {
       const isLast = at + gap.length === text.length;
       const indent = isLast ? '' : gap.slice(lineStart(gap, gap.length));
-      const firstBreak = gap.slice(0, snapToChar(gap, 1, 'end'));
+      const firstBreak = gap.slice(0, breakEnd(gap, 0));
       return (at === 0 || isLast ? '' : firstBreak) + indent;
     },
   },

@@ -2,7 +2,7 @@ import type { Edit, TextRange } from '../types';
 import { splitsPair } from './codePoints';
 
 // Engines compare slices natively, hundreds of times faster than a loop over units on Hermes.
-const SLICE_UNITS = 4096;
+const SLICE_UNITS = 16_384;
 
 /** The greatest length up to `limit` that `same` accepts, slice by slice. */
 function matchedLength(

@@ -37,15 +37,23 @@ export function parseHeading(line: string): Heading | null {
 /** Reads a line that is known to start with the mark. */
 export function readHeading(line: string): Heading {
   const text = line.slice(HEADING_MARK.length).trim();
-  // A limit may be followed by more brackets, as in `(1000자) (공백 포함)`, or a full stop.
+  let heading: Heading = { title: text, limit: null };
+  // The word on spaces may have brackets of its own, as in `(1000자) (공백 포함)`.
   let start = bracketStart(text, text.length - Number(text.endsWith('.')));
   while (start >= 0) {
-    const limit = parseLimit(text.slice(start).replace(/[【〔】〕]/g, ' '));
+    const limit = parseLimit(text.slice(start));
     const title = text.slice(0, start).trimEnd();
-    if (limit) return { title, limit };
+    if (heading.limit) {
+      const addsSpaces =
+        limit &&
+        limit.spaces !== heading.limit.spaces &&
+        !/\d/.test(heading.title.slice(start));
+      return addsSpaces ? { title, limit } : heading;
+    }
+    if (limit) heading = { title, limit };
     start = bracketStart(text, title.length);
   }
-  return { title: text, limit: null };
+  return heading;
 }
 
 const LIMIT_WRITERS = {

@@ -8,6 +8,15 @@ interface Bound {
   after?: RegExp;
 }
 
+interface Amount {
+  value: number;
+  /** `other` for a number of paragraphs, examples and the like. */
+  unit: HeadingUnit | 'other' | null;
+  bound?: Bound;
+  /** What follows it, less its unit and bound. */
+  rest: string;
+}
+
 const UNITS: [HeadingUnit, RegExp][] = [
   ['bytes', /^(?:bytes?\b|바이트)/],
   ['words', /^(?:words?\b|단어|어절)/],
@@ -28,7 +37,7 @@ const BOUNDS: Bound[] = [
   {
     side: 'max',
     before:
-      /(?:최대한?|제한|\bat most|\bup to|\bwithin|\bmax(?:imum)?|\blimit|\bnot? more than|\bexceed|≤|<=|~)(?: of| length)?[ .:]*$/,
+      /(?:최대한?|제한|\bat most|\bup to|\bwithin|\bmax(?:imum)?|\blimit|\bnot? more than|\bexceed|≤|<=)(?: of| length)?[ .:]*$/,
     after:
       /^(?:이내|이하|내외?|안팎|정도|까지|제한|max(?:imum)?\b|limit|or (?:less|fewer)|at most)/,
   },
@@ -41,7 +50,12 @@ const BOUNDS: Bound[] = [
   { side: 'min', shift: 1, before: /\b(?:over|more than) $/ },
 ];
 
-const NUMBER = /(\d+(?:,\d{3})*(?:\.\d+)?[천만]?)/;
+const NUMBER = /((?:\d(?:[,.](?=\d{3})|\.(?=\d)|[만천백])?)+)/;
+const SCALES: Record<string, number | undefined> = {
+  만: 10_000,
+  천: 1000,
+  백: 100,
+};
 const RANGE_SIGN = /^(?:[-‐–—−~∼〜]|to|and|에서)$/;
 const SPACES = '(?:공백|띄어쓰기|빈칸)[은는을를]? ?';
 const WITHOUT_SPACES = new RegExp(
@@ -52,16 +66,16 @@ const WITH_SPACES = new RegExp(
 );
 /** All that may stand beside a number that nothing marks as a limit. */
 const FILLER =
-  /^(?:[ ,./:;()[\]]|한글|국문|영문|기준|약|각|총|필수|선택|about|approx|each|required|optional)*$/;
+  /^(?:[ ,./:;~()[\]]|한글|국문|영문|기준|약|각|총|필수|선택|about|approx|each|required|optional)*$/;
 
+/** "1.000" is a thousand; "1.5천" and "1천500" are fifteen hundred. */
 function toNumber(written: string): number {
-  const scale = written.endsWith('만')
-    ? 10_000
-    : written.endsWith('천')
-      ? 1000
-      : 1;
-  // "1.000자" is a thousand; "1.5천자" is fifteen hundred.
-  return parseFloat(written.replace(/[,.](?=\d{3})/g, '')) * scale;
+  const terms: string[] =
+    written.replace(/[,.](?=\d{3})/g, '').match(/[\d.]+\D?/g) ?? [];
+  return terms.reduce(
+    (sum, term) => sum + parseFloat(term) * (SCALES[term.slice(-1)] ?? 1),
+    0,
+  );
 }
 
 /** Takes a unit off the front of a text. */
@@ -73,48 +87,82 @@ function takeUnit(text: string): [HeadingUnit | null, string] {
     : [null, rest];
 }
 
-/** Reads what a form writes in brackets, such as `500자 이상 1000자 이내` or `max. 650 words`. */
-export function parseLimit(written: string): HeadingLimit | null {
-  const text = written.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
-  const spaces = WITHOUT_SPACES.test(text)
-    ? false
-    : WITH_SPACES.test(text) || null;
-  const parts = text.split(NUMBER);
-  const unit = [...parts.slice(1), ...text.split(/[ ([]/)]
-    .map((part) => takeUnit(part)[0])
-    .find(Boolean);
-  if (!unit) return null;
-
-  const limit: HeadingLimit = { min: null, max: null, unit, spaces };
+/** Each number with the words around it. `parts` alternates words and numbers. */
+function readAmounts(parts: string[]): Amount[] {
+  const amounts: Amount[] = [];
   let before = parts[0];
-  let unread = before;
-  let isMarked = spaces !== null;
   for (let at = 1; at < parts.length; at += 2) {
-    const [ownUnit, after] = takeUnit(parts[at + 1]);
+    const [unit, after] = takeUnit(parts[at + 1]);
     const leading = BOUNDS.find((bound) => bound.before?.test(before));
     const trailing = leading
       ? undefined
       : BOUNDS.find((bound) => bound.after?.test(after));
-    const opensRange = at + 2 < parts.length && RANGE_SIGN.test(after.trim());
-    const bound: Bound | undefined = opensRange
-      ? { side: 'min' }
-      : (leading ?? trailing);
-    const amount = toNumber(parts[at]) + (bound?.shift ?? 0);
-    before = trailing?.after ? after.replace(trailing.after, '') : after;
-    unread += before;
-    if (
-      (ownUnit ? ownUnit === unit : bound) &&
-      Number.isSafeInteger(amount) &&
-      amount > 0
-    ) {
-      limit[bound?.side ?? 'max'] ??= amount;
+    const rest = trailing?.after ? after.replace(trailing.after, '') : after;
+    const word = /^[a-z가-힣][^,]*/.exec(after)?.[0];
+    const countsOtherThings =
+      !unit &&
+      word &&
+      !BOUNDS.some(
+        (bound) => bound.after?.test(word) || bound.before?.test(word),
+      );
+    const amount: Amount = {
+      value: toNumber(parts[at]),
+      unit: countsOtherThings ? 'other' : unit,
+      bound: leading ?? trailing,
+      rest,
+    };
+    if (at > 1 && RANGE_SIGN.test(before.trim())) {
+      amount.bound ??= { side: 'max' };
+      Object.assign(amounts[amounts.length - 1], {
+        unit: amount.unit,
+        bound: { side: 'min' },
+      });
     }
-    if (bound) isMarked = true;
+    amounts.push(amount);
+    before = rest;
+  }
+  return amounts;
+}
+
+/** Reads what a form writes in brackets, such as `500자 이상 1000자 이내` or `max. 650 words`. */
+export function parseLimit(written: string): HeadingLimit | null {
+  const text = written
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s【】〔〕]+/g, ' ');
+  const spaces = WITHOUT_SPACES.test(text)
+    ? false
+    : WITH_SPACES.test(text) || null;
+  const parts = text.split(NUMBER);
+  // The first unit after a number, or else one that stands alone, as in "word limit: 500".
+  const named = [...parts.slice(1), ...text.split(/[ ([]/)].find(
+    (part) => takeUnit(part)[0],
+  );
+  const [unit] = takeUnit(named ?? '');
+  if (!unit) return null;
+
+  const amounts = readAmounts(parts);
+  const limit: HeadingLimit = { min: null, max: null, unit, spaces };
+  let isMarked = spaces !== null;
+  for (const { value, unit: own, bound } of amounts) {
+    const allowed = value + (bound?.shift ?? 0);
+    if (
+      (own ? own === unit : bound) &&
+      Number.isSafeInteger(allowed) &&
+      allowed > 0
+    ) {
+      limit[bound?.side ?? 'max'] ??= allowed;
+      if (bound) isMarked = true;
+    }
   }
 
-  if (!isMarked && !FILLER.test(unread)) return null;
   const { min, max } = limit;
   if (min === null && max === null) return null;
+  if (
+    !isMarked &&
+    !FILLER.test(parts[0] + amounts.map(({ rest }) => rest).join(''))
+  )
+    return null;
   return min !== null && max !== null && min > max
     ? { ...limit, min: max, max: min }
     : limit;

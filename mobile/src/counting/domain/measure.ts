@@ -1,9 +1,8 @@
 import type { CountRule, Counts, Edit } from '../types';
 import { countText } from './countText';
-import { widen } from './recount';
+import { surroundings, widen } from './recount';
 import { breakCostOf, UNIT_RULES } from './units';
-import { dropWhitespace, splitLines } from './whitespace';
-import { toWholeWords } from './words';
+import { dropWhitespace, splitLines, wordEnd, wordStart } from './whitespace';
 
 /** A text's length under a rule. Its `counts`, if at hand, save a pass. */
 export function measure(
@@ -26,18 +25,6 @@ export function measure(
   );
 }
 
-function overWholeWords(before: string, edit: Edit): Edit {
-  const { start, end } = toWholeWords(before, {
-    start: edit.start,
-    end: edit.beforeEnd,
-  });
-  return {
-    start,
-    beforeEnd: end,
-    afterEnd: edit.afterEnd + end - edit.beforeEnd,
-  };
-}
-
 /** `measure(after, rule)`, from the measure of `before` and a look around the edit. */
 export function remeasure(
   before: string,
@@ -48,9 +35,15 @@ export function remeasure(
 ): number {
   const { links, isGlobal } = UNIT_RULES[rule.unit];
   if (isGlobal) return measure(after, rule);
-  const { start, beforeEnd, afterEnd } = widen(
+  const { start, beforeEnd, afterEnd } = surroundings(
     before,
-    links ? overWholeWords(before, edit) : edit,
+    links
+      ? widen(
+          edit,
+          wordStart(before, edit.start),
+          wordEnd(before, edit.beforeEnd),
+        )
+      : edit,
   );
   if (beforeEnd - start > before.length / 2) return measure(after, rule);
   return (

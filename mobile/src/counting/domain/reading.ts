@@ -1,5 +1,4 @@
-import { BREAK_UNITS } from './whitespace';
-import { SPACE, UNIT_KINDS } from './unitKinds';
+import { BREAK_UNITS, simplifyWhitespace } from './whitespace';
 
 const WORDS_A_MINUTE = 240;
 const SYLLABLES_A_MINUTE = 500;
@@ -9,9 +8,9 @@ const SENTENCE_END = new RegExp(
   'g',
 );
 const LETTER_OR_DIGIT = /[\w\u00c0-\u1fff\u3040-\ud7a3\uf900-\ufdff]/;
-/** A full stop after a title, an initial or a list's number ends nothing. */
+/** A full stop after a title, an initial or the numbers of a list or date ends nothing. */
 const SHORTENED = /(?:^|[\s(.])(?:Mrs?|Ms|Dr|Prof|St|vs|e\.g|i\.e|[A-HJ-Z])$/;
-const LIST_NUMBER = /^\s*\d+$/;
+const LIST_NUMBER = /^[\s\d.]*\d$/;
 const GOES_ON = /^ [a-z]/;
 
 /** An estimate: a sentence ends at its closing mark or at the end of its line. */
@@ -34,13 +33,14 @@ export function countSentences(text: string): number {
 }
 
 /** An estimate of silent reading: Korean, Chinese and Japanese by the syllable, the rest by the word. */
-export function readingSeconds(text: string): number {
+export function readingSeconds(written: string): number {
+  const text = simplifyWhitespace(written);
   let syllables = 0;
   let words = 0;
   let inWord = false;
   for (let at = 0; at < text.length; at++) {
     const unit = text.charCodeAt(at);
-    const isInk = UNIT_KINDS[unit] < SPACE;
+    const isInk = unit > 0x20;
     const isSyllable =
       (unit >= 0x3040 && unit <= 0xd7a3) || (unit >= 0x1100 && unit <= 0x1112);
     if (isSyllable) syllables++;

@@ -3,21 +3,34 @@ import { sureBoundaryAfter, sureBoundaryBefore } from './characters';
 import { countText } from './countText';
 import { skipWhitespace, skipWhitespaceBack } from './whitespace';
 
-/** Grows an edit until the text outside it cannot tell the difference. */
-export function widen(before: string, edit: Edit): Edit {
-  const start = sureBoundaryBefore(
-    before,
-    skipWhitespaceBack(before, edit.start) - 2,
-  );
-  const end = sureBoundaryAfter(
-    before,
-    skipWhitespace(before, edit.beforeEnd) + 2,
-  );
+/** The most UTF-16 units in a code point. */
+const POINT_UNITS = 2;
+
+/** The same change, told as the replacement of a wider range. */
+export function widen(edit: Edit, start: number, beforeEnd: number): Edit {
   return {
     start,
-    beforeEnd: end,
-    afterEnd: edit.afterEnd + end - edit.beforeEnd,
+    beforeEnd,
+    afterEnd: edit.afterEnd + beforeEnd - edit.beforeEnd,
   };
+}
+
+/**
+ * Widens an edit past the nearest ink on each side, to whole characters.
+ * Beyond that no word, paragraph or character can have changed.
+ */
+export function surroundings(before: string, edit: Edit): Edit {
+  return widen(
+    edit,
+    sureBoundaryBefore(
+      before,
+      skipWhitespaceBack(before, edit.start) - POINT_UNITS,
+    ),
+    sureBoundaryAfter(
+      before,
+      skipWhitespace(before, edit.beforeEnd) + POINT_UNITS,
+    ),
+  );
 }
 
 /** `countText(after)`, from the counts of `before` and a look around the edit. */
@@ -27,7 +40,7 @@ export function recount(
   after: string,
   edit: Edit,
 ): Counts {
-  const { start, beforeEnd, afterEnd } = widen(before, edit);
+  const { start, beforeEnd, afterEnd } = surroundings(before, edit);
   if (beforeEnd - start > before.length / 2) return countText(after);
   const lost = countText(before.slice(start, beforeEnd));
   const won = countText(after.slice(start, afterEnd));

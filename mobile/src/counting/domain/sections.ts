@@ -5,6 +5,7 @@ import { progressOf } from './progress';
 import { sectionRule } from './sectionRule';
 import { isSameRule } from './units';
 import {
+  breakEnd,
   isBreakAt,
   lineEnd,
   lineStart,
@@ -47,7 +48,7 @@ function answerRange(
     };
   }
   // Where the answer would be typed: on the line below, if that is free.
-  const below = headingEnd + (text.startsWith('\r\n', headingEnd) ? 2 : 1);
+  const below = breakEnd(text, headingEnd);
   const caret = below < next || below === text.length ? below : headingEnd;
   return { start: caret, end: caret };
 }

@@ -1,44 +1,40 @@
-import { collectGraphemes, countGraphemes } from 'unicode-segmenter/grapheme';
-import { splitsPair } from './codePoints';
+import { CONSONANT, EMOJI, START, step, VIRAMA } from './segmenterMemo';
 
-/** Some engines' `Intl.Segmenter` is quadratic in the length of its input. */
-const PIECE_UNITS = 256;
+/** After these, a pair may join that would otherwise part. */
+const JOINING_STATES = [EMOJI, CONSONANT + VIRAMA].map((text) =>
+  Array.from(text, (char) => char.codePointAt(0) ?? 0).reduce(step, START),
+);
 
-// Hermes, the phones' engine, has none.
-const builtIn =
-  typeof Intl === 'object' && typeof Intl.Segmenter === 'function'
-    ? new Intl.Segmenter('en', { granularity: 'grapheme' })
-    : null;
+/** The end of the character that starts at `start`. */
+export function charEnd(text: string, start: number): number {
+  let state = START;
+  let at = start;
+  while (at < text.length) {
+    const point = text.codePointAt(at) as number;
+    state = step(state, point);
+    if (state.opens && at > start) break;
+    at += point > 0xffff ? 2 : 1;
+  }
+  return at;
+}
 
-function splitInPieces(segmenter: Intl.Segmenter, text: string): string[] {
+/** The characters of a text, breaks included. */
+export function splitChars(text: string): string[] {
   const chars: string[] = [];
-  let start = 0;
-  let size = PIECE_UNITS;
-  while (start < text.length) {
-    const end = start + size + Number(splitsPair(text, start + size));
-    let last = 0;
-    for (const { segment, index } of segmenter.segment(
-      text.slice(start, end),
-    )) {
-      chars.push(segment);
-      last = index;
-      if (last >= PIECE_UNITS) break;
-    }
-    if (last < PIECE_UNITS && end >= text.length) break;
-    // The last character may go on past the piece, so the next piece starts with it.
-    chars.pop();
-    start += last;
-    size = last === 0 ? size * 2 : PIECE_UNITS;
+  for (let start = 0, end; start < text.length; start = end) {
+    end = charEnd(text, start);
+    chars.push(text.slice(start, end));
   }
   return chars;
 }
 
-/** The user-perceived characters (grapheme clusters) of a text, breaks included. */
-export function splitChars(text: string): string[] {
-  return builtIn ? splitInPieces(builtIn, text) : collectGraphemes(text);
-}
-
-/** `splitChars(text).length`. */
-export function countClusters(text: string): number {
-  return builtIn ? splitChars(text).length : countGraphemes(text);
+/** Whether two code points side by side are in two characters, whatever comes before them. */
+export function alwaysPart(left: string, right: string): boolean {
+  const first = left.codePointAt(0);
+  const second = right.codePointAt(0);
+  return (
+    first === undefined ||
+    second === undefined ||
+    JOINING_STATES.every((state) => step(step(state, first), second).opens)
+  );
 }

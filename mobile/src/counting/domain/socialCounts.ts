@@ -3,22 +3,29 @@ import { utf8Bytes } from './bytes';
 import { countChars } from './characters';
 import { splitsPair } from './codePoints';
 import { findEmoji } from './emoji';
-import { findLinks } from './links';
+import { findLinks, restOfLink, type LinkStyle } from './links';
 
 /** X and Mastodon both charge 23 for a link of any length. */
 const SHORT_LINK = 'x'.repeat(23);
 const REMOTE_MENTION = /(^|[^=/\w])(@\w+(?:[.-]+\w+)*)@[\w.-]*\w/g;
 
+const X_LINKS: LinkStyle = {
+  needsScheme: false,
+  rest: restOfLink(
+    /[\w!#$%&'*+,./:;=?@[\]|~\u00c0-\u024f\u0400-\u0481\u1e00-\u1eff\u2013-]/,
+  ),
+};
+const MASTODON_LINKS: LinkStyle = {
+  needsScheme: true,
+  rest: restOfLink(/[^\s()<>]/),
+};
+
 export function xLinks(text: string): TextRange[] {
-  return findLinks(text, {
-    needsScheme: false,
-    pathEnd:
-      /[^\w!#$%&'()*+,./:;=?@[\]|~\u00c0-\u024f\u0400-\u0481\u1e00-\u1eff\u2013-]/,
-  });
+  return findLinks(text, X_LINKS);
 }
 
 export function mastodonLinks(text: string): TextRange[] {
-  return findLinks(text, { needsScheme: true, pathEnd: /[<>]/ });
+  return findLinks(text, MASTODON_LINKS);
 }
 
 /** The text between the links, piece by piece. */

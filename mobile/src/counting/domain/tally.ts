@@ -14,7 +14,7 @@ import { limitOf, progressOf } from './progress';
 import { recount } from './recount';
 import { findSections, updateSections } from './sections';
 import { smsRoom, smsSize } from './sms';
-import { isSameRule, UNIT_RULES } from './units';
+import { isSameRule, ruleOf, UNIT_RULES } from './units';
 
 type Subject = Pick<Tally, 'text' | 'target' | 'defaultUnit' | 'rule'>;
 
@@ -23,7 +23,8 @@ function subjectOf(
   target: Target | null,
   defaultUnit: DefaultUnit,
 ): Subject {
-  return { text, target, defaultUnit, rule: target ?? { unit: defaultUnit } };
+  const rule = ruleOf(target ?? { unit: defaultUnit });
+  return { text, target, defaultUnit, rule };
 }
 
 /** Until a note has a section, a target on the sections' total applies to the whole text. */

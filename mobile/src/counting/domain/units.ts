@@ -57,6 +57,11 @@ export function breakCostOf({ unit, breakCost }: CountRule): BreakCost | null {
   return usual === null ? null : (breakCost ?? usual);
 }
 
+/** A target's rule alone, without its limit. */
+export function ruleOf(target: CountRule): CountRule {
+  return { unit: target.unit, breakCost: breakCostOf(target) ?? undefined };
+}
+
 export function isSameRule(a: CountRule, b: CountRule): boolean {
   return (
     a === b ||
