@@ -2,8 +2,8 @@
  * Remembers the segmenter's answers, so that reading a code point costs two
  * look-ups. Unicode sorts code points into some twenty kinds, and half-read
  * characters into as few states. Both are learned on first sight, by asking
- * the segmenter how the newcomer behaves between the neighbours below. The
- * Unicode data and every decision stay the segmenter's.
+ * the segmenter how the newcomer behaves between the neighbours below, so
+ * the Unicode data and the rules stay the segmenter's.
  */
 import { splitClusters } from './engineSegmenter';
 
@@ -64,7 +64,20 @@ function behaviourOf(text: string): string {
     .join('');
 }
 
+/** One code point answers for each of the blocks that are too large to learn one by one. */
+function representative(point: number): number {
+  const isSyllable = point >= 0xac00 && point <= 0xd7a3;
+  // 가 has no final consonant, and 각 has one.
+  if (isSyllable) return (point - 0xac00) % 28 === 0 ? 0xac00 : 0xac01;
+  const isHanja = point >= 0x3400 && point <= 0x9fff;
+  // The higher planes hold Hanja and private use, but for a block of tags and selectors.
+  const isHigh = point >= 0x20000 && point >> 12 !== 0xe0;
+  return isHanja || isHigh ? 0x4e00 : point;
+}
+
 function learnKind(point: number): number {
+  const like = representative(point);
+  if (like !== point) return (KINDS[like] ||= learnKind(like));
   const behaviour = behaviourOf(String.fromCodePoint(point));
   if (!kindBehaviours.includes(behaviour)) kindBehaviours.push(behaviour);
   return kindBehaviours.indexOf(behaviour);
