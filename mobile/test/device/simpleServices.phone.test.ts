@@ -9,7 +9,6 @@ jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(),
   ImpactFeedbackStyle: { Light: 'light' },
 }));
-jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn() }));
 
 const { storage, secrets, clipboard, haptics, connectivity } = phoneServices;
 

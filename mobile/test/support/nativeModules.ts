@@ -27,6 +27,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 jest.mock('expo-file-system/legacy', () => require('./legacyFileSystem'));
 
+jest.mock('expo-network', () => ({
+  addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })),
+}));
+
 jest.mock('expo-crypto', () => {
   const { createHash, randomUUID } = require('node:crypto');
   return {
