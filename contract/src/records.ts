@@ -38,7 +38,7 @@ export const noteContentSchema = z.object({
   /** The note that this one is a conflict copy of. */
   conflictOf: idSchema.nullable().default(null),
   /** The ids of the latest saves, oldest first. */
-  lineage: z.array(z.string().min(1).max(32)).max(LINEAGE_LENGTH).default([]),
+  lineage: z.array(z.string().min(1).max(40)).max(LINEAGE_LENGTH).default([]),
 });
 export type NoteContent = z.infer<typeof noteContentSchema>;
 

@@ -7,11 +7,17 @@ import { isLive } from './versions';
 
 type Origin = StoreChange['origin'];
 
+function setMember(ids: Set<string>, id: string, member: boolean): void {
+  if (member) ids.add(id);
+  else ids.delete(id);
+}
+
 /** The stored entries in memory, and the state that screens read from them. */
 export class Catalog {
   /** Live notes and markers. */
   readonly entries = new Map<string, NoteEntry>();
   readonly unsentIds = new Set<string>();
+  readonly copyIds = new Set<string>();
   readonly labels = new LabelIndex();
   readonly notes = new Map<string, Note>();
   readonly listeners = new Set<(change: StoreChange) => void>();
@@ -48,8 +54,8 @@ export class Catalog {
       }
       const { id } = entry.value;
       this.entries.set(id, entry);
-      if (entry.status === 'synced') this.unsentIds.delete(id);
-      else this.unsentIds.add(id);
+      setMember(this.unsentIds, id, entry.status !== 'synced');
+      setMember(this.copyIds, id, entry.value.conflictOf !== null);
     }
     this.publish(entries, origin, also);
   }
@@ -59,6 +65,7 @@ export class Catalog {
       if (entry.kind === 'notes') {
         this.entries.delete(entry.value.id);
         this.unsentIds.delete(entry.value.id);
+        this.copyIds.delete(entry.value.id);
       } else {
         this.labels.delete(entry);
       }

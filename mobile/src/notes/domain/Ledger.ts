@@ -21,6 +21,8 @@ function unitsOf(entry: Entry): number {
 export class Ledger {
   readonly catalog = new Catalog();
   readonly plugins = new Set<StorePlugin>();
+  /** The save by which this device last kept each outgrown conflict copy. */
+  readonly keptHere = new Map<string, string>();
   readonly disk: Disk;
   readonly head: HeadList;
 

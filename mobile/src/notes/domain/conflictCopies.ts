@@ -1,15 +1,20 @@
 import type { NoteContent } from '@inktally/contract';
 import type { NoteEntry } from './entries';
 import type { Ledger } from './Ledger';
-import { holds, latest, partOf, saveId } from './lineage';
-import { isLive } from './versions';
+import { descend, holds, latest, partOf, saveId } from './lineage';
+import { isLive, nextSave, queued } from './versions';
 
 export interface ConflictCopy {
-  id: string;
+  note: NoteContent;
   /** Empty when a stored copy already holds the text. */
   toStore: NoteEntry[];
   /** The writer has had such a copy before, and edited or deleted it. */
   dealtWith: boolean;
+}
+
+/** The save id with which a copy of this text starts out. */
+export function firstSaveId(text: string): string {
+  return saveId({ text, labels: text, life: text });
 }
 
 function asUuid(hex: string): string {
@@ -25,25 +30,33 @@ export async function conflictCopyOf(
   loser: NoteContent,
 ): Promise<ConflictCopy> {
   const text = partOf(latest(loser.lineage), 'text');
-  const lineage = [saveId({ text, labels: text, life: text })];
+  const lineage = descend([loser.lineage], firstSaveId(text));
   let dealtWith = false;
   for (let attempt = 0; ; attempt++) {
     const id = asUuid(await crypto.sha256(`${loser.id}\n${text}\n${attempt}`));
     const taken = catalog.entries.get(id)?.value;
     if (!taken) {
-      const copy: NoteEntry = {
-        kind: 'notes',
-        value: { ...loser, id, conflictOf: loser.id, lineage },
-        status: 'pending',
-        revision: null,
-        relabelled: [],
-        purgeDue: false,
-      };
-      return { id, toStore: [copy], dealtWith };
+      const note = { ...loser, id, conflictOf: loser.id, lineage };
+      return { note, toStore: [queued(undefined, note)], dealtWith };
     }
     if (isLive(taken) && taken.body === loser.body) {
-      return { id, toStore: [], dealtWith };
+      return { note: taken, toStore: [], dealtWith };
     }
     dealtWith ||= holds(taken.lineage, lineage);
   }
+}
+
+/**
+ * A copy can arrive before the text that beat it, and then looks like a needless
+ * twin. If it is deleted, saving the original anew makes that text conflict
+ * again, where it would have overwritten the only one left.
+ */
+export function savesToOutliveCopy(
+  { catalog, crypto }: Ledger,
+  copy: NoteContent,
+): NoteEntry[] {
+  const original = catalog.live(copy.conflictOf);
+  if (original?.value.body !== copy.body) return [];
+  const content = { ...original.value, lineage: [] };
+  return [nextSave(original, content, crypto.uuid(), original.value)];
 }

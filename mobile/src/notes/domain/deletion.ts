@@ -1,9 +1,11 @@
 import type { NoteContent } from '@inktally/contract';
 import type { Note, ReplaceReason } from '../types';
-import { conflictCopyOf } from './conflictCopies';
+import { conflictCopyOf, savesToOutliveCopy } from './conflictCopies';
+import { putBack } from './editing';
 import { succeeds } from './errors';
 import type { Ledger } from './Ledger';
-import { nextDeletion, nextSave } from './versions';
+import { savesToKeepCopies } from './outgrownCopies';
+import { nextDeletion } from './versions';
 
 export const UNDO_DELETE_MS = 5000;
 
@@ -69,7 +71,11 @@ export class Deletions {
     const undo = { note, cancel: (): void => undefined };
     waiting.set(id, undo);
     try {
-      await ledger.commit('edit', [[marker]]);
+      await ledger.commit('edit', [
+        savesToKeepCopies(ledger, [entry]),
+        savesToOutliveCopy(ledger, note),
+        [marker],
+      ]);
     } catch (error) {
       waiting.delete(id);
       throw error;
@@ -87,19 +93,14 @@ export class Deletions {
     const undo = waiting.get(id);
     if (!undo) return null;
     undo.cancel();
-    const { catalog, crypto } = ledger;
-    const revived = catalog.live(id)?.value;
-    let holder = id;
-    if (!revived) {
-      const entry = nextSave(catalog.entries.get(id), undo.note, crypto.uuid());
-      await ledger.commit('edit', [[entry]]);
-    } else if (revived.body !== undo.note.body) {
-      const copy = await conflictCopyOf(ledger, undo.note);
-      await ledger.commit('edit', [copy.toStore]);
-      holder = copy.id;
+    const revived = ledger.catalog.live(id)?.value;
+    let note = revived ?? undo.note;
+    if (note.body !== undo.note.body) {
+      ({ note } = await conflictCopyOf(ledger, undo.note));
     }
+    await ledger.commit('edit', [[putBack(ledger, note)]]);
     waiting.delete(id);
-    return ledger.shown(holder);
+    return ledger.shown(note.id);
   }
 
   /** Ends every Undo, and purges all that is due. */

@@ -31,12 +31,25 @@ function blankNote({ crypto, now }: Ledger, id = crypto.uuid()): NoteContent {
   };
 }
 
-function edit({ catalog, crypto }: Ledger, content: NoteContent): NoteEntry {
+function edit(
+  { catalog, crypto }: Ledger,
+  content: NoteContent,
+  draft?: NoteContent | null,
+): NoteEntry {
   return nextSave(
     catalog.entries.get(content.id),
     { ...content, lineage: [] },
     crypto.uuid(),
+    draft,
   );
+}
+
+/** The save that makes an earlier version of a note the present one. */
+export function putBack(
+  { catalog, crypto }: Ledger,
+  note: NoteContent,
+): NoteEntry {
+  return nextSave(catalog.entries.get(note.id), note, crypto.uuid());
 }
 
 /** The save that gives `note` this text and these labels. */
@@ -44,14 +57,16 @@ export async function rewrite(
   ledger: Ledger,
   note: NoteContent,
   change: NewNote,
+  draft?: NoteContent | null,
 ): Promise<NoteEntry> {
-  return edit(ledger, {
+  const content = {
     ...note,
     ...pickLabels(change),
     body: change.body,
     updatedAt: ledger.timeAfter(note.updatedAt),
     contentHash: await ledger.crypto.sha256(change.body),
-  });
+  };
+  return edit(ledger, content, draft);
 }
 
 export async function setLabels(
@@ -80,12 +95,18 @@ export async function save(
     const note = ledger.shown(opened.id);
     // A base must not claim text that the editor has not seen.
     return {
-      note: note.body === body ? note : { ...note, body },
+      note:
+        note.body === body ? note : { ...note, body, lineage: opened.lineage },
       conflictCopy: null,
     };
   }
 
-  const entry = await rewrite(ledger, stored ?? opened, { ...labels, body });
+  const entry = await rewrite(
+    ledger,
+    stored ?? opened,
+    { ...labels, body },
+    base,
+  );
   if (!stored || stored.body === opened.body) {
     await ledger.commit('edit', [[entry]]);
     return { note: ledger.shown(opened.id), conflictCopy: null };
@@ -96,7 +117,10 @@ export async function save(
     copy.toStore,
     [{ ...entry, status: 'conflict' }],
   ]);
-  return { note: ledger.shown(opened.id), conflictCopy: ledger.shown(copy.id) };
+  return {
+    note: ledger.shown(opened.id),
+    conflictCopy: ledger.shown(copy.note.id),
+  };
 }
 
 export async function addNotes(

@@ -27,6 +27,8 @@ const noteEntrySchema = z.object({
   value: noteContentSchema,
   status: z.enum(['pending', 'synced', 'conflict']),
   revision: z.string().nullable(),
+  /** The save that the server held at that revision. */
+  sharedSave: z.string().nullable(),
   /** The fields changed here since the server last had the note. */
   relabelled: z.array(z.enum(LABEL_FIELDS)),
   /** A deleted note whose text other features may still hold. */
@@ -86,6 +88,8 @@ export interface Replica {
   /** Merges folders, and tags, that have come to share a name. */
   joinSameNames(): Promise<void>;
   acknowledge(deliveries: readonly Delivery[]): Promise<void>;
+  /** Deletes conflict copies that a later draft, now on the server, includes. */
+  retireCopies(): Promise<void>;
   /** Queues everything again, as if the server had none of it. */
   forgetRevisions(): Promise<void>;
   /** Drops the deletion markers, so that they cannot reach another account. */

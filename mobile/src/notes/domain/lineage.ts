@@ -4,7 +4,8 @@ import { LINEAGE_LENGTH } from '@inktally/contract';
  * The ids of a note's latest saves, oldest first. An id reads
  * `text.labels.life`, and a save renews only the parts that it changes (`life`
  * is deleting and bringing back). So a pin on one device and typing on another
- * are seen not to conflict.
+ * are seen not to conflict. A typed save adds a fourth part: the text that it
+ * was typed from.
  */
 export type Lineage = readonly string[];
 
@@ -21,6 +22,50 @@ export function partOf(id: string, part: Part): string {
 /** An id that takes each part from the id given for it. */
 export function saveId(sources: Record<Part, string>): string {
   return PARTS.map((part) => partOf(sources[part], part)).join('.');
+}
+
+const KEPT = 'kept';
+
+export function isKept(id: string): boolean {
+  return partOf(id, 'life').startsWith(KEPT);
+}
+
+/** The save that keeps a conflict copy from being retired, on any device. */
+export function keptId(lineage: Lineage): string {
+  const id = latest(lineage);
+  const life = `${KEPT}${lineage.filter(isKept).length}`;
+  return saveId({ text: id, labels: id, life });
+}
+
+/** Whether the latest text has been brought back since it was written. */
+export function wasRecalled(lineage: Lineage): boolean {
+  const shares = (id: string, part: Part): boolean =>
+    partOf(id, part) === partOf(latest(lineage), part);
+  return (
+    lineage.some((id) => shares(id, 'text') && !shares(id, 'life')) &&
+    lineage.every((id) => shares(id, 'text') || !shares(id, 'life'))
+  );
+}
+
+export function typedFrom(id: string, source: string): string {
+  return `${id}.${partOf(source, 'text')}`;
+}
+
+/** The texts that the latest saves of `lineages` were typed from, at any remove. */
+export function earlierDrafts(lineages: readonly Lineage[]): Set<string> {
+  const sources = new Map<string, string>();
+  for (const id of lineages.flat()) {
+    const source = id.split('.')[PARTS.length];
+    if (source) sources.set(partOf(id, 'text'), source);
+  }
+  const drafts = new Set<string>();
+  for (const lineage of lineages) {
+    let draft = sources.get(partOf(latest(lineage), 'text'));
+    for (; draft && !drafts.has(draft); draft = sources.get(draft)) {
+      drafts.add(draft);
+    }
+  }
+  return drafts;
 }
 
 export function latest(lineage: Lineage): string {
@@ -42,6 +87,11 @@ export function holdsPart(
 /** Whether `lineage` has seen all of the latest save of `other`. */
 export function holds(lineage: Lineage, other: Lineage): boolean {
   return PARTS.every((part) => holdsPart(lineage, other, part));
+}
+
+/** Whether the latest text of `lineage` was typed from that of `other`. */
+export function grewFrom(lineage: Lineage, other: Lineage): boolean {
+  return earlierDrafts([lineage]).has(partOf(latest(other), 'text'));
 }
 
 /** The lineage of save `id`. When it is cut, each parent's latest id stays. */

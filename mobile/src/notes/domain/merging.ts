@@ -2,10 +2,12 @@ import { LINEAGE_LENGTH, type NoteContent } from '@inktally/contract';
 import type { NoteEntry } from './entries';
 import {
   descend,
+  grewFrom,
   holds,
   holdsPart,
   latest,
   saveId,
+  wasRecalled,
   type Lineage,
   type Part,
 } from './lineage';
@@ -16,6 +18,8 @@ export interface Merged {
   note: NoteContent;
   /** The version whose text lost a real conflict. */
   loser?: NoteContent;
+  /** The loser was brought back, so no earlier deletion of its text counts. */
+  recalled?: boolean;
 }
 
 /** Every device picks the same one, also when the times are equal. */
@@ -34,6 +38,17 @@ function ahead(
   const bHolds = holdsPart(b.lineage, a.lineage, part);
   if (aHolds === bHolds) return undefined;
   return aHolds ? a : b;
+}
+
+/** Text that was brought back gives way only to what was typed from it. */
+function aheadInText(a: NoteContent, b: NoteContent): NoteContent | undefined {
+  const leader = ahead(a, b, 'text');
+  if (!leader) return undefined;
+  const { lineage } = leader === a ? b : a;
+  const knowing =
+    holdsPart(leader.lineage, lineage, 'life') ||
+    grewFrom(leader.lineage, lineage);
+  return knowing ? leader : undefined;
 }
 
 /**
@@ -70,7 +85,7 @@ function mergeEdits(
   theirs: NoteContent,
   fresh: () => string,
 ): Merged {
-  const textAhead = ahead(mine, theirs, 'text');
+  const textAhead = aheadInText(mine, theirs);
   const winner = textAhead ?? newer(mine, theirs);
   const other = winner === mine ? theirs : mine;
 
@@ -90,22 +105,18 @@ function mergeEdits(
       lineage: descend([other.lineage, winner.lineage], id),
     },
     loser: textAhead || other.body === winner.body ? undefined : other,
+    recalled:
+      wasRecalled(other.lineage) &&
+      !holdsPart(winner.lineage, other.lineage, 'life'),
   };
 }
 
-/** What a note becomes when this device's version meets the server's. */
-export function mergeVersions(
+function mergeByLineage(
   local: NoteEntry,
   theirs: NoteContent,
   fresh: () => string,
 ): Merged {
   const mine = local.value;
-  if (
-    local.status === 'synced' &&
-    !wasRolledBack(mine.lineage, theirs.lineage)
-  ) {
-    return { note: theirs };
-  }
   if (!isLive(mine) || !isLive(theirs)) {
     return { note: mergeDeletion(mine, theirs) };
   }
@@ -116,4 +127,28 @@ export function mergeVersions(
   }
   if (mineHolds && !theirsHolds) return { note: mine };
   return mergeEdits(local, theirs, fresh);
+}
+
+/** Both sides have seen `shared`, also if later saves have pushed it out. */
+function reachingBack(note: NoteContent, shared: string | null): NoteContent {
+  return shared && note.lineage.length === LINEAGE_LENGTH
+    ? { ...note, lineage: [shared, ...note.lineage] }
+    : note;
+}
+
+/** What a note becomes when this device's version meets the server's. */
+export function mergeVersions(
+  local: NoteEntry,
+  remote: NoteContent,
+  fresh: () => string,
+): Merged {
+  const { value, status, sharedSave } = local;
+  if (status === 'synced' && !wasRolledBack(value.lineage, remote.lineage)) {
+    return { note: remote };
+  }
+  const mine = reachingBack(value, sharedSave);
+  const theirs = reachingBack(remote, status === 'synced' ? null : sharedSave);
+  const merged = mergeByLineage({ ...local, value: mine }, theirs, fresh);
+  if (merged.note === theirs) return { note: remote };
+  return merged.note === mine ? { note: value } : merged;
 }

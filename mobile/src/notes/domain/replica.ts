@@ -3,6 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { mapTexts } from './batches';
 import { conflictCopyOf } from './conflictCopies';
 import { purge, type Deletions } from './deletion';
+import { putBack } from './editing';
 import type {
   Delivery,
   Entry,
@@ -13,7 +14,9 @@ import type {
 } from './entries';
 import { sameNameAliases } from './labelEditing';
 import type { Ledger } from './Ledger';
+import { latest } from './lineage';
 import { mergeVersions, type Merged } from './merging';
+import { retirements } from './outgrownCopies';
 import { isLive, vouchFor } from './versions';
 import type { InTurn } from './writeQueue';
 
@@ -31,12 +34,12 @@ async function receiveNotes(
   const entries = await mapTexts(news, async (remote): Promise<NoteEntry> => {
     const theirs = await vouchFor(remote, crypto);
     const local = catalog.entries.get(remote.id);
-    const { note, loser }: Merged = local
+    const { note, loser, recalled }: Merged = local
       ? mergeVersions(local, theirs, () => crypto.uuid())
       : { note: theirs };
     if (loser) {
-      const { toStore } = await conflictCopyOf(ledger, loser);
-      copies.push(...toStore);
+      const copy = await conflictCopyOf(ledger, loser);
+      copies.push(...(recalled ? [putBack(ledger, copy.note)] : copy.toStore));
     }
     const deletes = !isLive(note) && (!local || isLive(local.value));
     if (deletes) deletedIds.push(note.id);
@@ -47,6 +50,7 @@ async function receiveNotes(
       value: note,
       status: note === theirs ? 'synced' : unsent,
       revision: remote.remoteRevision,
+      sharedSave: latest(theirs.lineage),
       relabelled: local && note !== theirs ? local.relabelled : [],
       purgeDue: deletes || (!isLive(note) && Boolean(local?.purgeDue)),
     };
@@ -75,10 +79,24 @@ function delivered(
 ): NoteEntry[] {
   const current = catalog.entries.get(sent.value.id);
   if (!current) return [];
+  if (revision === null) return [{ ...current, revision, sharedSave: null }];
   const unchanged = shallow(current.value.lineage, sent.value.lineage);
-  return unchanged && revision !== null
-    ? [{ ...current, revision, status: 'synced', relabelled: [] }]
-    : [{ ...current, revision }];
+  const entry = {
+    ...current,
+    revision,
+    sharedSave: latest(sent.value.lineage),
+  };
+  return [unchanged ? { ...entry, status: 'synced', relabelled: [] } : entry];
+}
+
+async function retireCopies(ledger: Ledger): Promise<void> {
+  const markers = retirements(ledger);
+  await ledger.commit('pull', [markers]);
+  await purge(
+    ledger,
+    markers.map(({ value }) => value.id),
+    'pull',
+  );
 }
 
 function neverSent(entry: Entry): Entry[] {
@@ -87,7 +105,7 @@ function neverSent(entry: Entry): Entry[] {
   }
   if (entry.revision === null) return [];
   const status = entry.status === 'synced' ? 'pending' : entry.status;
-  return [{ ...entry, status, revision: null }];
+  return [{ ...entry, status, revision: null, sharedSave: null }];
 }
 
 function isDeletion(entry: Entry): boolean {
@@ -124,6 +142,7 @@ export function createReplica(
     acknowledge: inTurn((deliveries) =>
       store(deliveries.flatMap((delivery) => delivered(ledger, delivery))),
     ),
+    retireCopies: inTurn(() => retireCopies(ledger)),
     forgetRevisions: inTurn(() => store(catalog.all().flatMap(neverSent))),
     forgetDeletions: inTurn(async () => {
       await deletions.finishAll();

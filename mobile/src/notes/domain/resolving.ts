@@ -2,6 +2,7 @@ import type { ConflictChoice, Note } from '../types';
 import type { Deletions } from './deletion';
 import { rewrite, setLabels } from './editing';
 import type { Ledger } from './Ledger';
+import { savesToKeepCopies } from './outgrownCopies';
 
 export async function resolveConflict(
   ledger: Ledger,
@@ -17,7 +18,10 @@ export async function resolveConflict(
   }
   if (keep === 'copy' && copy.body !== original.body) {
     const entry = await rewrite(ledger, original, { body: copy.body });
-    await ledger.commit('resolve', [[entry]]);
+    await ledger.commit('resolve', [
+      savesToKeepCopies(ledger, [entry]),
+      [entry],
+    ]);
   }
   await deletions.delete(copyId);
   return ledger.shown(original.id);

@@ -9,6 +9,7 @@ import type { LabelEntry } from './entries';
 import { succeeds } from './errors';
 import { sameNameAliases } from './labelEditing';
 import type { Ledger } from './Ledger';
+import { savesToKeepCopies } from './outgrownCopies';
 import {
   labelsToPutBack,
   labelsToRemove,
@@ -26,6 +27,7 @@ async function carryOut(
 ): Promise<void> {
   const stages = [
     labels.filter(({ value }) => !('deleted' in value)),
+    savesToKeepCopies(ledger, [...updated, ...removed]),
     [...added, ...copied],
     updated,
     removed,

@@ -2,16 +2,11 @@ import type { NoteContent } from '@inktally/contract';
 import type { RestoreMode } from '../types';
 import { mapTexts } from './batches';
 import { conflictCopyOf } from './conflictCopies';
+import { putBack } from './editing';
 import type { NoteEntry } from './entries';
 import type { Ledger } from './Ledger';
 import { holds, holdsPart, latest } from './lineage';
-import {
-  differingLabels,
-  isLive,
-  nextDeletion,
-  nextSave,
-  vouchFor,
-} from './versions';
+import { differingLabels, isLive, nextDeletion, vouchFor } from './versions';
 
 /** Writes in their order: whatever gives up a text comes after all that add one. */
 export interface NotePlan {
@@ -23,10 +18,6 @@ export interface NotePlan {
 
 function emptyPlan(): NotePlan {
   return { added: [], copied: [], updated: [], removed: [] };
-}
-
-function putBack({ catalog, crypto }: Ledger, note: NoteContent): NoteEntry {
-  return nextSave(catalog.entries.get(note.id), note, crypto.uuid());
 }
 
 function isSame(a: NoteContent, b: NoteContent): boolean {
@@ -128,9 +119,9 @@ export async function planUndo(
       if (isSame(current.value, before)) continue;
       plan.updated.push(putBack(ledger, before));
     } else if (current.value.body !== before.body) {
-      const copy = await conflictCopyOf(ledger, before);
-      plan.copied.push(...copy.toStore);
-      stillNeeded.add(copy.id);
+      const { note } = await conflictCopyOf(ledger, before);
+      plan.copied.push(putBack(ledger, note));
+      stillNeeded.add(note.id);
     }
   }
   plan.removed = plan.removed.filter(({ value }) => !stillNeeded.has(value.id));

@@ -2,7 +2,15 @@ import { noteMarker, type NoteContent } from '@inktally/contract';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { CryptoService } from '@/device/types';
 import { LABEL_FIELDS, type LabelField, type NoteEntry } from './entries';
-import { descend, holdsPart, latest, partOf, saveId } from './lineage';
+import {
+  descend,
+  holdsPart,
+  keptId,
+  latest,
+  partOf,
+  saveId,
+  typedFrom,
+} from './lineage';
 
 export function isLive(note: NoteContent | undefined): boolean {
   return note?.deletedAt === null;
@@ -44,7 +52,10 @@ function keepsTextId(
   );
 }
 
-function queued(current: NoteEntry | undefined, value: NoteContent): NoteEntry {
+export function queued(
+  current: NoteEntry | undefined,
+  value: NoteContent,
+): NoteEntry {
   const relabelled = current
     ? [...current.relabelled, ...differingLabels(current.value, value)]
     : [];
@@ -53,6 +64,7 @@ function queued(current: NoteEntry | undefined, value: NoteContent): NoteEntry {
     value,
     status: current?.status === 'conflict' ? 'conflict' : 'pending',
     revision: current?.revision ?? null,
+    sharedSave: current?.sharedSave ?? null,
     relabelled: [...new Set(relabelled)],
     purgeDue: !isLive(value),
   };
@@ -61,11 +73,13 @@ function queued(current: NoteEntry | undefined, value: NoteContent): NoteEntry {
 /**
  * The save that turns `current` into `content`. `content.lineage` is empty for
  * an edit, and tells where the content comes from when it is being put back.
+ * `draft` is the version that the writer typed into, if any.
  */
 export function nextSave(
   current: NoteEntry | undefined,
   content: NoteContent,
   fresh: string,
+  draft?: NoteContent | null,
 ): NoteEntry {
   const old = current?.value;
   const live = isLive(old) ? old : undefined;
@@ -75,15 +89,21 @@ export function nextSave(
   let text = keepsTextId(old, content) ? sourceId : fresh;
   let labels = sourceId || fresh;
   if (live) {
-    if (live.body === content.body) text = oldId;
+    if (live.body === content.body && !draft) text = oldId;
     labels = differingLabels(live, content).length > 0 ? fresh : oldId;
   }
   const life = live && !sourceId ? oldId : fresh;
+  const id = saveId({ text, labels, life });
   const lineage = descend(
     [content.lineage, old?.lineage ?? []],
-    saveId({ text, labels, life }),
+    draft ? typedFrom(id, latest(draft.lineage)) : id,
   );
   return queued(current, { ...content, lineage });
+}
+
+/** The writer's deletion of a copy also covers its being kept elsewhere. */
+function deletedWith({ lineage, conflictOf }: NoteContent): string[] {
+  return conflictOf === null ? lineage : [...lineage, keptId(lineage)];
 }
 
 /** The marker that deletes `current`, and any other version in `lineage`. */
@@ -91,7 +111,7 @@ export function nextDeletion(
   current: NoteEntry,
   deletedAt: number,
   fresh: string,
-  lineage = current.value.lineage,
+  lineage = deletedWith(current.value),
 ): NoteEntry {
   const oldId = latest(lineage);
   const id = saveId({ text: oldId, labels: oldId, life: fresh });

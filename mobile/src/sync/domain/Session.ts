@@ -117,6 +117,8 @@ export class Session {
     // Pulling past the labels' revisions lets the notes' own be skipped.
     while ((await pushLabels(exchange)) > 0) await pullChanges(exchange);
     await pushNotes(exchange);
+    await step(replica.retireCopies);
+    await pushNotes(exchange);
   }
 
   private readonly step: Exchange['step'] = async (work) => {

@@ -1,0 +1,94 @@
+import { firstSaveId } from './conflictCopies';
+import type { NoteEntry } from './entries';
+import type { Ledger } from './Ledger';
+import {
+  descend,
+  earlierDrafts,
+  isKept,
+  keptId,
+  latest,
+  partOf,
+} from './lineage';
+import { nextDeletion, queued } from './versions';
+
+/** Each note that has conflict copies, together with them. */
+function families({ catalog }: Ledger): NoteEntry[][] {
+  const copiesOf = new Map<string | null, NoteEntry[]>();
+  for (const id of catalog.copyIds) {
+    const copy = catalog.live(id);
+    if (!copy) continue;
+    const { conflictOf } = copy.value;
+    copiesOf.set(conflictOf, [...(copiesOf.get(conflictOf) ?? []), copy]);
+  }
+  return [...copiesOf].map(([id, copies]) =>
+    copies.concat(catalog.live(id) ?? []),
+  );
+}
+
+/**
+ * The untouched copies of a text that another member was typed from. Two
+ * devices typing in one note would leave such a copy for every save.
+ */
+function outgrownIn(family: readonly NoteEntry[]): NoteEntry[] {
+  const drafts = earlierDrafts(family.map(({ value }) => value.lineage));
+  return family.filter(({ value: { lineage, conflictOf } }) => {
+    const id = latest(lineage);
+    const text = partOf(id, 'text');
+    return (
+      conflictOf !== null &&
+      drafts.has(text) &&
+      (id === firstSaveId(text) || isKept(id))
+    );
+  });
+}
+
+/**
+ * Markers for the outgrown copies whose later drafts are safe on the server.
+ * Only the device that kept a copy can tell that its draft has come back since.
+ */
+export function retirements(ledger: Ledger): NoteEntry[] {
+  return families(ledger)
+    .filter((family) => family.every(({ status }) => status === 'synced'))
+    .flatMap(outgrownIn)
+    .filter(
+      ({ value }) =>
+        !isKept(latest(value.lineage)) ||
+        ledger.keptHere.get(value.id) === latest(value.lineage),
+    )
+    .map((copy) =>
+      nextDeletion(
+        copy,
+        ledger.now(),
+        ledger.crypto.uuid(),
+        copy.value.lineage,
+      ),
+    );
+}
+
+/**
+ * A writer who gives up a later draft may be counting on the copy that it
+ * outgrew. These saves make such copies outlive a retirement made elsewhere.
+ */
+export function savesToKeepCopies(
+  ledger: Ledger,
+  givenUp: readonly NoteEntry[],
+): NoteEntry[] {
+  const ids = new Set(givenUp.map(({ value }) => value.id));
+  return families(ledger)
+    .flatMap((family) => {
+      const staying = family.filter(({ value }) => !ids.has(value.id));
+      if (staying.length === family.length) return [];
+      const stillOutgrown = outgrownIn(staying);
+      return outgrownIn(family).filter(
+        (copy) => staying.includes(copy) && !stillOutgrown.includes(copy),
+      );
+    })
+    .map((copy) => {
+      const { id, lineage } = copy.value;
+      ledger.keptHere.set(id, keptId(lineage));
+      return queued(copy, {
+        ...copy.value,
+        lineage: descend([lineage], keptId(lineage)),
+      });
+    });
+}
