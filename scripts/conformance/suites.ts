@@ -1,5 +1,6 @@
 /** Runs the public test files named by its arguments, and prints the results as JSON. */
 import { countChars } from '@/counting/domain/characters';
+import { cleanUp } from '@/counting/domain/cleanUps';
 import { countText } from '@/counting/domain/countText';
 import { measure } from '@/counting/domain/measure';
 import { splitChars } from '@/counting/domain/segmenter';
@@ -53,11 +54,21 @@ const graphemes = runSuite(
 const emoji = runSuite(
   `emoji-test ${engine}`,
   firstFields(emojiFile).map((field) => {
-    const texts = [fromHex(field), `plain\t${fromHex(field)}그리고`];
+    const text = fromHex(field);
     return [
       field,
-      texts.map((text) => countText(text).charsWithSpaces),
-      [1, 10],
+      {
+        alone: countText(text).charsWithSpaces,
+        amid: countText(`plain\t${text}그리고`).charsWithSpaces,
+        x: measure(text, { unit: 'xWeight' }),
+        cleaned: cleanUp(text, 'invisible').text,
+      },
+      {
+        alone: 1,
+        amid: 10,
+        x: text === '©' || text === '®' ? 1 : 2,
+        cleaned: text,
+      },
     ];
   }),
 );

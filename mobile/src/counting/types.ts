@@ -46,6 +46,8 @@ export interface Progress extends Limit {
   distance: number;
   /** The share of the maximum, or of a lone minimum, that is used. It may pass 1. */
   fraction: number;
+  /** For a whole text in SMS parts: the units that it takes, and that the target's parts hold. */
+  sms?: { units: number; room: number };
 }
 
 export type HeadingUnit = 'chars' | 'bytes' | 'words';

@@ -41,6 +41,11 @@ test('one SMS turns amber only when it is nearly full', () => {
   ]);
 });
 
+test('an SMS target tells the units used and the room', () => {
+  const { progress } = tallyText('안녕', { value: 2, unit: 'smsParts' });
+  expect(progress?.sms).toEqual({ units: 2, room: 134 });
+});
+
 test('a target on the total counts the answers, or the whole text while there are none', () => {
   const { target } = findPreset('ucas')!;
   expect(

@@ -11,7 +11,7 @@ const CANDIDATES =
 function isEmoji(char: string): boolean {
   const point = char.codePointAt(0) ?? 0;
   // A digit, © or ® is an emoji only with a selector or a keycap.
-  if (point <= 0xff) return char.length > 1;
+  if (point <= 0xff) return char[1] === '\ufe0f' || char[1] === '\u20e3';
   return isExtendedPictographic(point) || isEmojiPresentation(point);
 }
 

@@ -22,7 +22,7 @@ const UNITS: [HeadingUnit, RegExp][] = [
   ['words', /^(?:words?\b|단어|어절)/],
   [
     'chars',
-    /^(?:char(?:acter)?s?\b|글?자(?![가-힣])|글?자(?=이[내하상]|내|미만|까지|부터|에서|정도|안팎|제한|로|수))/,
+    /^(?:char(?:acter)?s?\b|글?자(?![가-힣])|글?자(?=이[내하상]|내|미만|까지|부터|에서|정도|안팎|분량|초과|제한|로|수))/,
   ],
 ];
 
@@ -39,7 +39,7 @@ const BOUNDS: Bound[] = [
     before:
       /(?:최대한?|제한|\bat most|\bup to|\bwithin|\bmax(?:imum)?|\blimit|\bnot? more than|\bexceed|≤|<=)(?: of| length)?[ .:]*$/,
     after:
-      /^(?:이내|이하|내외?|안팎|정도|까지|제한|max(?:imum)?\b|limit|or (?:less|fewer)|at most)/,
+      /^(?:이내|이하|내외?|안팎|정도|분량|까지|제한|초과 ?(?:불가|금지)|max(?:imum)?\b|limit|or (?:less|fewer)|at most)/,
   },
   {
     side: 'max',
@@ -66,7 +66,7 @@ const WITH_SPACES = new RegExp(
 );
 /** All that may stand beside a number that nothing marks as a limit. */
 const FILLER =
-  /^(?:[ ,./:;~()[\]]|한글|국문|영문|기준|약|각|총|필수|선택|about|approx|each|required|optional)*$/;
+  /^(?:[ ,./:;~()[\]]|한글|국문|영문|기준|약|각|총|필수|선택|about|around|approx|each|required|optional)*$/;
 
 /** "1.000" is a thousand; "1.5천" and "1천500" are fifteen hundred. */
 function toNumber(written: string): number {

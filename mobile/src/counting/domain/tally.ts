@@ -38,11 +38,11 @@ export function appliesToSections({
 /** One part of one is not yet a full message: the bar follows the room that is left. */
 function smsProgress(text: string, target: Target): Progress {
   const { encoding, units, parts } = smsSize(text);
-  return progressOf(
-    parts,
-    limitOf(target),
-    units / smsRoom(encoding, target.value),
-  );
+  const room = smsRoom(encoding, target.value);
+  return {
+    ...progressOf(parts, limitOf(target), units / room),
+    sms: { units, room },
+  };
 }
 
 function assemble(
