@@ -40,7 +40,7 @@ export class Shelf {
     return `${this.title}.${owner}.${this.format}.${fields.join('.')}`;
   }
 
-  /** Lists the files, once. `owners` and `namesOf` are complete only after this. */
+  /** Lists the files, once. `all` and `namesOf` are complete only after this. */
   open(): Promise<void> {
     this.listing ??= this.device.privateFiles.list().then(
       (names) => {
@@ -55,8 +55,8 @@ export class Shelf {
     return this.listing;
   }
 
-  owners(): string[] {
-    return [...this.names.keys()];
+  all(): string[] {
+    return [...this.names.keys()].flatMap((owner) => this.namesOf(owner));
   }
 
   /** Leaves out files of another format, which are never read or replaced. */

@@ -106,12 +106,8 @@ export class VersionFiles {
   }
 
   private async all(): Promise<Version[]> {
-    const { shelf } = this;
-    await shelf.open();
-    return shelf
-      .owners()
-      .flatMap((owner) => shelf.namesOf(owner))
-      .flatMap(versionNamed);
+    await this.shelf.open();
+    return this.shelf.all().flatMap(versionNamed);
   }
 
   private remove(versions: readonly Version[]): Promise<void> {

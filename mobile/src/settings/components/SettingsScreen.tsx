@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/Page';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
+import { RecoveryRow } from '@/recovery/components/RecoveryRow';
 import type { SettingsPage } from '../types';
 import { AppearanceGroup } from './AppearanceGroup';
 import { OrganiseGroup } from './OrganiseGroup';
@@ -45,6 +46,7 @@ export function SettingsScreen({
           label={t('settings.backup')}
           onPress={() => onOpen('Backup')}
         />
+        <RecoveryRow />
         {lockRow}
       </RowGroup>
     </Page>

@@ -1,1 +1,15 @@
-export const lock = {};
+export const lock = {
+  title: 'App lock',
+  detail: 'Face, fingerprint or passcode',
+  needsPasscode: 'Needs a passcode on this device',
+  paused: 'Paused: this device has no passcode',
+  setPasscode: 'Set a passcode in this device’s settings first.',
+  turnOn: 'Turn on the app lock',
+  turnOff: 'Turn off the app lock',
+  prompt: 'Unlock your notes',
+  locked: 'Your notes are locked',
+  hint: 'Unlock them the way you unlock this device.',
+  refused: 'They were not unlocked. Try again.',
+  unlock: 'Unlock',
+  hideFailed: 'Your notes could not be hidden in the app switcher.',
+};
