@@ -54,6 +54,10 @@ export function InkText({
         'web:break-keep',
         variants[variant],
         tones[tone],
+        // The serif sits low, and a limit on lines would clip its descenders.
+        rest.numberOfLines &&
+          variants[variant].startsWith('font-serif') &&
+          '-mb-0.5 pb-0.5',
         className,
       )}
       {...rest}

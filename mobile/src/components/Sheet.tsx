@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -12,6 +12,7 @@ import { sizes } from '@/design-system/tokens/metrics';
 import { IconButton } from './IconButton';
 import { InkText } from './InkText';
 import { Overlay } from './overlay/Overlay';
+import { SheetBody } from './SheetBody';
 
 interface Props {
   title: string;
@@ -83,17 +84,7 @@ export function Sheet({
               </View>
             </View>
           </GestureDetector>
-          {scrolls ? (
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-4 px-5 pb-5 pt-1"
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
+          {scrolls ? <SheetBody>{children}</SheetBody> : children}
           {footer ? (
             <View className="gap-2 border-t border-line px-5 py-3">
               {footer}
