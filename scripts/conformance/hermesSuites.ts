@@ -41,7 +41,7 @@ const results = [
     'Headings on Hermes',
     HEADING_CASES.map(({ line, limit }) => [
       line,
-      parseHeading(line)?.limit,
+      parseHeading(line).limit,
       limit,
     ]),
   ),

@@ -38,6 +38,13 @@ test('each answer is counted and copied without its heading and the blank lines 
   expect(sectionsTotal).toBe(24);
 });
 
+test.each(['#tag', '## Sub (5자)', ' # Indented', 'C# notes', '#'])(
+  '%j opens no section',
+  (line) => {
+    expect(tallyText(line, null).sections).toEqual([]);
+  },
+);
+
 test('the caret is in the section of the heading above it', () => {
   const { sections } = tallyText(APPLICATION, null);
   const second = APPLICATION.indexOf('# 성장');

@@ -29,13 +29,8 @@ function bracketStart(text: string, end: number): number {
   return -1;
 }
 
-/** A line as a heading, or null if it is none. */
-export function parseHeading(line: string): Heading | null {
-  return line.startsWith(HEADING_MARK) ? readHeading(line) : null;
-}
-
-/** Reads a line that is known to start with the mark. */
-export function readHeading(line: string): Heading {
+/** Reads a line that starts with the mark. */
+export function parseHeading(line: string): Heading {
   const text = line.slice(HEADING_MARK.length).trim();
   let heading: Heading = { title: text, limit: null };
   // The word on spaces may have brackets of its own, as in `(1000자) (공백 포함)`.

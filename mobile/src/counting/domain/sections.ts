@@ -1,5 +1,5 @@
 import type { CountRule, Edit, Section, Tally, TextRange } from '../types';
-import { HEADING_MARK, readHeading } from './heading';
+import { HEADING_MARK, parseHeading } from './heading';
 import { measure, remeasure } from './measure';
 import { progressOf } from './progress';
 import { sectionRule } from './sectionRule';
@@ -81,7 +81,7 @@ function readSection(
       : undefined;
   const headingEnd = intact?.headingEnd ?? lineEnd(text, headingStart);
   const { title, limit } =
-    intact ?? readHeading(text.slice(headingStart, headingEnd));
+    intact ?? parseHeading(text.slice(headingStart, headingEnd));
   const rule = intact?.rule ?? sectionRule(limit, note.rule, note.defaultUnit);
   const range = answerRange(text, headingEnd, next);
   const answer = text.slice(range.start, range.end);
