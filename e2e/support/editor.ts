@@ -26,3 +26,9 @@ export const expectSelection = (page, start, end = start) =>
       ]),
     )
     .toEqual([start, end]);
+
+/** For long texts: Chromium takes `fill` line by line. */
+export async function paste(page, text) {
+  await page.evaluate((copied) => navigator.clipboard.writeText(copied), text);
+  await noteText(page).press('ControlOrMeta+v');
+}

@@ -12,7 +12,7 @@ export function CountBar({ text }: { text: DraftText }): ReactNode {
   const { t } = useTranslation();
   const defaultUnit = useStore(text.state, ({ tally }) => tally.defaultUnit);
   return (
-    <View className="flex-row py-1.5">
+    <View className="flex-1 flex-row py-1.5">
       {SHOWN.map((name) => {
         const strong = name === defaultUnit;
         return (

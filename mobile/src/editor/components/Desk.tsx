@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/IconButton';
 import type { Draft } from '../domain/Draft';
+import { useRoom } from '../hooks/useRoom';
 import { useSignals } from '../hooks/useSignals';
 import type { SheetName } from '../types';
 import { CountBar } from './CountBar';
@@ -14,7 +15,7 @@ import { EditorSheet } from './EditorSheet';
 import { LimitBars } from './LimitBars';
 import { NoteField } from './NoteField';
 import { SelectionCount } from './SelectionCount';
-import { FULL_TOOLBAR_WIDTH, Toolbar } from './Toolbar';
+import { Toolbar } from './Toolbar';
 
 interface Props {
   draft: Draft;
@@ -27,9 +28,9 @@ const styles = StyleSheet.create({ fill: { flex: 1 } });
 /** The field with its bars. Each part watches its own share of the draft, so typing never renders this. */
 export function Desk({ draft, onCompare, onBack }: Props): ReactNode {
   const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const { text } = draft;
-  const isNarrow = useWindowDimensions().width < FULL_TOOLBAR_WIDTH;
+  const { isNarrow, isTyping, forAllBars, forHeader } = useRoom();
   const [startsEmpty] = useState(text.value === '');
   const [sheet, setSheet] = useState<SheetName | null>(null);
   useSignals(text);
@@ -53,9 +54,13 @@ export function Desk({ draft, onCompare, onBack }: Props): ReactNode {
       keyboardVerticalOffset={-bottom}
       style={styles.fill}
     >
-      <EditorHeader draft={draft} isNarrow={isNarrow} onBack={onBack}>
-        {isNarrow && more}
-      </EditorHeader>
+      {forHeader ? (
+        <EditorHeader draft={draft} isNarrow={isNarrow} onBack={onBack}>
+          {isNarrow && more}
+        </EditorHeader>
+      ) : (
+        <View style={{ height: top }} />
+      )}
       <DraftNotice draft={draft} onCompare={onCompare} />
       <NoteField text={text} autoFocus={startsEmpty} />
       <SelectionCount text={text} />
@@ -64,12 +69,26 @@ export function Desk({ draft, onCompare, onBack }: Props): ReactNode {
         style={{ paddingBottom: bottom }}
       >
         <View className="w-full max-w-column self-center">
-          <LimitBars text={text} onOpenQuestions={() => open('questions')} />
-          <CountBar text={text} />
-          <View className="mx-4 h-px bg-line-strong" />
-          <Toolbar text={text} onOpen={open}>
-            {!isNarrow && more}
-          </Toolbar>
+          <LimitBars
+            text={text}
+            showsBoth={forAllBars}
+            onOpenQuestions={() => open('questions')}
+          />
+          <View className="flex-row items-center px-1">
+            <CountBar text={text} />
+            {isTyping && (
+              <IconButton
+                icon="chevron-down"
+                label={t('editor.tools.hideKeyboard')}
+                onPress={() => Keyboard.dismiss()}
+              />
+            )}
+          </View>
+          {forAllBars && (
+            <Toolbar text={text} onOpen={open}>
+              {!isNarrow && more}
+            </Toolbar>
+          )}
         </View>
       </View>
       {sheet && (

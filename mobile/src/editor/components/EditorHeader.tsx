@@ -40,16 +40,12 @@ export function EditorHeader({
   return (
     <TopBar
       title={status === 'empty' ? t('editor.newNote') : title}
-      subtitle={summary}
+      subtitle={[color?.name, summary].filter(Boolean).join(' · ')}
       onBack={onBack}
       badge={
         <>
           {isCrowded && pill}
-          {color && (
-            <View accessible role="img" aria-label={color.name}>
-              <ColorDot hex={color.hex} />
-            </View>
-          )}
+          {color && <ColorDot hex={color.hex} />}
         </>
       }
     >

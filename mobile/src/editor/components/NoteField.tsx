@@ -1,14 +1,29 @@
 import { memo, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, useWindowDimensions } from 'react-native';
+import {
+  Platform,
+  TextInput,
+  useWindowDimensions,
+  type TextInputProps,
+} from 'react-native';
 import { useStore } from 'zustand';
 import { useTheme } from '@/design-system/hooks/useTheme';
 import { useWritingStyle } from '@/preferences/hooks/useWritingStyle';
 import type { DraftText } from '../domain/DraftText';
+import { caretAt } from '../domain/ranges';
+import type { Placement } from '../types';
 
 interface Props {
   text: DraftText;
   autoFocus: boolean;
+}
+
+/** Focus scrolls to a caret but not to a range, so a range is selected only afterwards. */
+function propsFor({ text, selection, focus }: Placement): TextInputProps {
+  return {
+    value: text,
+    selection: focus ? caretAt(selection.start) : selection,
+  };
 }
 
 /**
@@ -33,8 +48,12 @@ export const NoteField = memo(function NoteField({
   useLayoutEffect(() => {
     if (!placement) return;
     text.placed();
+    if (!placement.focus) return;
     // A sheet that has just closed covers the screen until the next frame.
-    if (placement.focus) requestAnimationFrame(() => input.current?.focus());
+    requestAnimationFrame(() => {
+      input.current?.focus();
+      text.focused(placement);
+    });
   }, [text, placement]);
 
   return (
@@ -49,11 +68,11 @@ export const NoteField = memo(function NoteField({
       placeholderTextColor={colors.muted}
       cursorColor={colors.accent}
       selectionHandleColor={colors.accent}
+      // iOS draws the caret in this colour, and thins it for the highlight.
+      selectionColor={Platform.OS === 'ios' ? colors.accent : colors.highlight}
       keyboardAppearance={name}
       textAlignVertical="top"
-      {...(placement
-        ? { value: placement.text, selection: placement.selection }
-        : { defaultValue: text.value })}
+      {...(placement ? propsFor(placement) : { defaultValue: text.value })}
       onChangeText={text.type}
       onSelectionChange={({ nativeEvent }) =>
         text.select(nativeEvent.selection)

@@ -9,7 +9,7 @@ import type { DraftLabels, DraftState, SaveStatus } from '../types';
 import { DraftText } from './DraftText';
 
 /** A new note that once stored this much stays when emptied, so that its history does too. */
-export const WORTH_KEEPING_UNITS = 200;
+export const WORTH_KEEPING_UNITS = 100;
 
 export interface DraftOptions {
   store: NotesStore;
@@ -148,12 +148,12 @@ export class Draft {
     return store.state.getState().notes.get(noteId) ?? null;
   }
 
+  /** A blank new note that has stored nothing, or only a few words that auto-save caught. */
   private get isEmpty(): boolean {
-    return (
-      this.isNew &&
-      this.longestStored < WORTH_KEEPING_UNITS &&
-      isBlank(this.text.value)
-    );
+    const isSlight =
+      !this.base ||
+      (this.autoSaves && this.longestStored < WORTH_KEEPING_UNITS);
+    return this.isNew && isSlight && isBlank(this.text.value);
   }
 
   private get leavesEmptyNote(): boolean {

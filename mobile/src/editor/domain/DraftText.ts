@@ -9,7 +9,7 @@ import { appendHeading } from '@/counting/domain/heading';
 import { cutToNoteLimit, exceedsNoteLimit } from '@/counting/domain/noteLimit';
 import { retally, tallyText } from '@/counting/domain/tally';
 import type { DefaultUnit, Edit, Tally, TextRange } from '@/counting/types';
-import type { Snapshot, TextState } from '../types';
+import type { Placement, Snapshot, TextState } from '../types';
 import { caretAt, carryCaret, typedEdit } from './ranges';
 import { UndoLog } from './UndoLog';
 
@@ -107,6 +107,13 @@ export class DraftText {
   /** The field has taken the placement. */
   placed(): void {
     this.state.setState({ placement: null });
+  }
+
+  /** The field has scrolled to the start of the placement's selection. */
+  focused({ text, selection }: Placement): void {
+    if (text === this.value && selection.end > selection.start) {
+      this.place({ text, selection }, false);
+    }
   }
 
   countBy(target: Target | null, defaultUnit = this.counted.defaultUnit): void {

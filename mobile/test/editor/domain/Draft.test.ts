@@ -167,6 +167,15 @@ describe('a new note', () => {
     await leave(draft, answering());
     expect(bodiesOf(store)).toEqual(bodies);
   });
+
+  test('that was saved by hand is not dropped unasked', async () => {
+    const { draft, store } = await setUp({ body: null, seconds: 0 });
+    draft.text.type('mine');
+    await draft.save();
+    draft.text.type('');
+    await leave(draft, answering('discard'));
+    expect(bodiesOf(store)).toEqual(['mine']);
+  });
 });
 
 describe('on a full disk', () => {
