@@ -62,7 +62,7 @@ describe('the note limit', () => {
     const text = open('');
     text.type('\n'.repeat(MAX_NOTE_UNITS + 5));
     expect(text.value.length).toBe(MAX_NOTE_UNITS);
-  }, 60_000);
+  });
 
   test('holds for an added question', () => {
     const text = open(rest);
