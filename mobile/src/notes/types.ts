@@ -103,8 +103,11 @@ export interface StorePlugin {
    * rejection or a kill, the call is made again at the next start.
    */
   purged?(ids: readonly string[]): Promise<void>;
-  /** The disk is full. The write is tried once more after this. */
-  makeRoom?(): Promise<void>;
+  /**
+   * The disk is full. The write is tried again after this, and the call is
+   * repeated for as long as it answers true, for having freed something.
+   */
+  makeRoom?(): Promise<boolean | void>;
 }
 
 export interface SaveRequest {

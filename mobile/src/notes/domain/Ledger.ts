@@ -94,13 +94,19 @@ export class Ledger {
     return note && note.body !== nextBody ? [{ note, nextBody, reason }] : [];
   }
 
-  private async write(entries: readonly Entry[]): Promise<void> {
+  private async write(
+    entries: readonly Entry[],
+    mayMakeRoom = true,
+  ): Promise<void> {
     try {
       await this.disk.write(entries);
     } catch (error) {
-      if (storageFailureOf(error) !== 'diskFull') throw error;
-      await this.tellPlugins((plugin) => plugin.makeRoom?.());
-      await this.disk.write(entries);
+      if (!mayMakeRoom || storageFailureOf(error) !== 'diskFull') throw error;
+      let freed = false;
+      await this.tellPlugins(async (plugin) => {
+        if (await plugin.makeRoom?.()) freed = true;
+      });
+      await this.write(entries, freed);
     }
   }
 }

@@ -8,7 +8,7 @@ import type { LinkRecord } from './LinkRecord';
 import { pullChanges } from './pulling';
 import { pushLabels, pushNotes } from './pushing';
 import { Refusals } from './Refusals';
-import type { SyncFailure, SyncStatus } from './status';
+import { failureOf, type SyncFailure, type SyncStatus } from './status';
 
 const FIRST_RETRY_MS = 2000;
 const LONGEST_RETRY_MS = 5 * 60_000;
@@ -20,12 +20,6 @@ export interface SessionOptions {
   now: () => number;
   schedule: Schedule;
   report: (status: Partial<SyncStatus>) => void;
-}
-
-function failureOf(error: unknown): SyncFailure {
-  if (error instanceof SyncError) return error.code;
-  if (!(error instanceof StorageError)) return 'badAnswer';
-  return error.reason === 'diskFull' ? 'diskFull' : 'storage';
 }
 
 /** Keeps the store in step with one account, one sync at a time, until closed. */

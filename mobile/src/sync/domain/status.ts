@@ -1,9 +1,16 @@
 import type { StoreApi } from 'zustand/vanilla';
+import { StorageError } from '@/notes/domain/errors';
 import type { LabelKind } from '@/notes/types';
-import type { Account, SyncErrorCode } from '../types';
+import { SyncError, type Account, type SyncErrorCode } from '../types';
 
 /** `diskFull` and `storage` are this device's own storage failing. */
 export type SyncFailure = SyncErrorCode | 'diskFull' | 'storage';
+
+export function failureOf(error: unknown): SyncFailure {
+  if (error instanceof SyncError) return error.code;
+  if (!(error instanceof StorageError)) return 'badAnswer';
+  return error.reason === 'diskFull' ? 'diskFull' : 'storage';
+}
 
 /** A record that the server will not take. It stays pending on the device. */
 export interface Refusal {
