@@ -15,7 +15,7 @@ const LINES = new RegExp(
 const WORDS = /\S+|\s+/g;
 
 /** The search is quadratic. Past these bounds a passage shows as replaced whole. */
-const MOST_STEPS = 2000;
+const MOST_STEPS = 1000;
 const PATIENCE_MS = 250;
 /** Passages that share less than this are unrelated, and their common words chance. */
 const RELATED_SHARE = 0.3;
@@ -45,12 +45,11 @@ function joinChanges(pairs: readonly Pair[]): Pair[] {
 }
 
 function align(pair: Pair, tokens: RegExp, deadline: number): Pair[] {
-  const timeout = deadline - Date.now();
-  if (isSame(pair) || pair.includes('') || timeout <= 0) return [pair];
+  if (isSame(pair) || pair.includes('') || Date.now() > deadline) return [pair];
   const [before, after] = pair.map((text) => text.match(tokens) ?? []);
   const changes = diffArrays<string>(before, after, {
     maxEditLength: MOST_STEPS,
-    timeout,
+    timeout: deadline - Date.now(),
   });
   if (!changes) return [pair];
   return joinChanges(
