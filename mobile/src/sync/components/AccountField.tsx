@@ -33,11 +33,7 @@ const inputs: Record<FieldKind, TextInputProps> = {
     autoCapitalize: 'characters',
     keyboardType: 'ascii-capable',
   },
-  serverUrl: {
-    autoComplete: 'off',
-    inputMode: 'url',
-    placeholder: 'https://sync.example.com',
-  },
+  serverUrl: { autoComplete: 'off', inputMode: 'url' },
 };
 
 const limits = {
@@ -59,6 +55,8 @@ export function AccountField({ name, kind, next, onSubmit }: Props): ReactNode {
   const [shown, setShown] = useState(false);
   const { secureTextEntry, ...input } = inputs[kind];
   const rule = t(`sync.rules.${kind}`, limits);
+  const explained =
+    kind === 'newPassword' || (kind === 'serverUrl' && !firstValue);
 
   function wordsFor({ type, message }: FieldError): string | undefined {
     if (type === 'refused') return message;
@@ -69,7 +67,7 @@ export function AccountField({ name, kind, next, onSubmit }: Props): ReactNode {
     <TextField
       ref={ref}
       label={t(`sync.fields.${name}`)}
-      hint={kind === 'newPassword' ? rule : undefined}
+      hint={explained ? rule : undefined}
       error={error && wordsFor(error)}
       defaultValue={firstValue}
       onChangeText={onChange}

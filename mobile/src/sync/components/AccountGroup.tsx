@@ -4,11 +4,9 @@ import {
 } from '@inktally/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { changePassword, deleteAccount, replaceRecoveryCode } from '../api';
-import { useDisconnect } from '../hooks/useDisconnect';
 import type { Account } from '../types';
 import { AccountTaskRow } from './AccountTaskRow';
 
@@ -19,48 +17,40 @@ interface Props {
 
 export function AccountGroup({ account, signedIn }: Props): ReactNode {
   const { t } = useTranslation();
-  const disconnect = useDisconnect();
   return (
-    <>
-      <RowGroup title={t('sync.account')}>
-        <Row
-          icon="person-outline"
-          tint="good"
-          label={account.accountLabel}
-          detail={account.serverUrl}
-        />
-        {signedIn && (
-          <>
-            <AccountTaskRow
-              task="changePassword"
-              icon="lock-closed-outline"
-              schema={changePasswordRequestSchema}
-              fields={{ password: 'password', newPassword: 'newPassword' }}
-              call={changePassword}
-            />
-            <AccountTaskRow
-              task="replaceCode"
-              icon="key-outline"
-              schema={passwordProofSchema}
-              fields={{ password: 'password' }}
-              call={replaceRecoveryCode}
-            />
-            <AccountTaskRow
-              destructive
-              task="deleteAccount"
-              icon="trash-outline"
-              schema={passwordProofSchema}
-              fields={{ password: 'password' }}
-              call={deleteAccount}
-            />
-          </>
-        )}
-      </RowGroup>
-      <Button
-        kind="secondary"
-        label={t('sync.disconnect.action')}
-        onPress={disconnect}
+    <RowGroup title={t('sync.account')}>
+      <Row
+        icon="person-outline"
+        tint="good"
+        label={account.accountLabel}
+        detail={account.serverUrl}
       />
-    </>
+      {signedIn && (
+        <>
+          <AccountTaskRow
+            task="changePassword"
+            icon="lock-closed-outline"
+            schema={changePasswordRequestSchema}
+            fields={{ password: 'password', newPassword: 'newPassword' }}
+            call={changePassword}
+          />
+          <AccountTaskRow
+            task="replaceCode"
+            icon="key-outline"
+            schema={passwordProofSchema}
+            fields={{ password: 'password' }}
+            call={replaceRecoveryCode}
+          />
+          <AccountTaskRow
+            destructive
+            task="deleteAccount"
+            icon="trash-outline"
+            schema={passwordProofSchema}
+            fields={{ password: 'password' }}
+            call={deleteAccount}
+          />
+        </>
+      )}
+    </RowGroup>
   );
 }

@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { InkText } from '@/components/InkText';
 import { Pill } from '@/components/Pill';
 import { useDates } from '@/i18n/useDates';
+import { useDisconnect } from '../hooks/useDisconnect';
 import { useFailureWords } from '../hooks/useFailureWords';
 import { useSync } from '../hooks/useSync';
 import { useSyncStatus } from '../hooks/useSyncStatus';
@@ -31,6 +32,7 @@ export function StateCard({ phase, onConnect }: Props): ReactNode {
   const { dayAndTime } = useDates();
   const wordsFor = useFailureWords();
   const { engine } = useSync();
+  const disconnect = useDisconnect();
   const error = useSyncStatus('error');
   const refusal = useSyncStatus('refused').at(0);
   const lastSyncAt = useSyncStatus('lastSyncAt');
@@ -59,16 +61,28 @@ export function StateCard({ phase, onConnect }: Props): ReactNode {
           </InkText>
         </View>
       )}
-      {phase === 'off' || phase === 'reconnect' ? (
-        <Button label={t(`sync.states.${phase}.action`)} onPress={onConnect} />
-      ) : (
-        <Button
-          icon="sync-outline"
-          label={t('sync.syncNow')}
-          busy={phase === 'syncing'}
-          onPress={() => engine.syncNow()}
-        />
-      )}
+      <View className="gap-2">
+        {phase === 'off' || phase === 'reconnect' ? (
+          <Button
+            label={t(`sync.states.${phase}.action`)}
+            onPress={onConnect}
+          />
+        ) : (
+          <Button
+            icon="sync-outline"
+            label={t('sync.syncNow')}
+            busy={phase === 'syncing'}
+            onPress={() => engine.syncNow()}
+          />
+        )}
+        {phase !== 'off' && (
+          <Button
+            kind="secondary"
+            label={t('sync.disconnect.action')}
+            onPress={disconnect}
+          />
+        )}
+      </View>
     </CentredCard>
   );
 }

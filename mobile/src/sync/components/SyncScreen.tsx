@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Loading } from '@/components/Loading';
 import { Page } from '@/components/Page';
+import { useMutedStoppedNotice } from '../hooks/useStoppedNotice';
 import { useSync } from '../hooks/useSync';
 import { useSyncStatus } from '../hooks/useSyncStatus';
 import { AccountGroup } from './AccountGroup';
@@ -20,6 +21,7 @@ export function SyncScreen({ onBack }: { onBack: () => void }): ReactNode {
   const [connecting, setConnecting] = useState(false);
   const openForm = (): void => setConnecting(true);
   const closeForm = (): void => setConnecting(false);
+  useMutedStoppedNotice();
 
   /** Each view has a key of its own, so that it starts at the top of the page. */
   const page = (key: string, content: ReactNode, back = onBack): ReactNode => (

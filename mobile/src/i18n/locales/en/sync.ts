@@ -64,13 +64,13 @@ export const sync = {
   },
   modes: {
     login: {
-      title: 'Welcome back',
+      title: 'Welcome to Inktally',
       message: 'Sign in to sync your notes.',
       action: 'Sign in',
       switch: 'Back to sign in',
     },
     register: {
-      title: 'Welcome to Inktally',
+      title: 'Create your account',
       message: 'A username and a password are all it takes. No e-mail address.',
       action: 'Create account',
       switch: 'Create an account',
@@ -98,7 +98,8 @@ export const sync = {
     password: 'Enter your password.',
     newPassword: 'Use {{minPassword}} to {{maxPassword}} characters.',
     recoveryCode: 'Enter your recovery code.',
-    serverUrl: 'Enter an address such as https://sync.example.com.',
+    serverUrl:
+      'Enter your sync server’s address, such as https://sync.example.com.',
     https: 'Use https. Plain http is only for a server on your own network.',
   },
   code: {

@@ -62,13 +62,13 @@ export const sync: Korean<typeof english> = {
   },
   modes: {
     login: {
-      title: '다시 만나서 반가워요',
+      title: '반가워요',
       message: '로그인하고 메모를 동기화하세요.',
       action: '로그인',
       switch: '로그인으로 돌아가기',
     },
     register: {
-      title: 'Inktally 시작하기',
+      title: '계정 만들기',
       message: '이메일 없이 아이디와 비밀번호만 있으면 돼요.',
       action: '가입하기',
       switch: '계정 만들기',
@@ -95,7 +95,8 @@ export const sync: Korean<typeof english> = {
     password: '비밀번호를 입력해 주세요.',
     newPassword: '{{minPassword}}~{{maxPassword}}자로 입력해 주세요.',
     recoveryCode: '복구 코드를 입력해 주세요.',
-    serverUrl: 'https://sync.example.com 형식으로 입력해 주세요.',
+    serverUrl:
+      '동기화 서버 주소를 https://sync.example.com 형식으로 입력해 주세요.',
     https:
       'https 주소를 입력해 주세요. http는 내부 네트워크에서만 쓸 수 있어요.',
   },
