@@ -30,7 +30,7 @@ export function ScoreCard({ tally }: { tally: Tally }): ReactNode {
       className={clsx('flex-row items-center gap-3 rounded-card p-4', ground)}
       testID="score-card"
     >
-      <View className="min-w-0 flex-1">
+      <View className="min-w-0 flex-1 gap-1">
         <InkText variant="overline" tone={tone} className="opacity-80">
           {progress ? t('targets.title') : t('targets.nouns.chars')}
         </InkText>

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { InkText } from '@/components/InkText';
+import { View } from 'react-native';
 import type { Progress } from '@/counting/types';
-import { useTargetWords } from '../hooks/useTargetWords';
+import { Standing } from './Standing';
 import { TargetLine } from './TargetLine';
 
 interface Props {
-  progress: Progress;
+  progress: Progress | null;
   /** Starts the test ids of its parts. */
   name: string;
   /** Makes "+n over" a button. */
@@ -16,48 +14,31 @@ interface Props {
   children: ReactNode;
 }
 
-/** A reading and how it stands against its limit, over a bar. */
+/** A reading and how it stands against its limit, over a bar. It is as high without a limit, so nothing jumps. */
 export function Gauge({
   progress,
   name,
   onPressOver,
   children,
 }: Props): ReactNode {
-  const { t } = useTranslation();
-  const words = useTargetWords();
-  const isOver = progress.status === 'over';
-  const status = (
-    <InkText
-      variant={isOver ? 'smallStrong' : 'small'}
-      tone={isOver ? 'danger' : progress.status === 'near' ? 'accent' : 'soft'}
-      testID={`${name}-status`}
-    >
-      {words.status(progress)}
-    </InkText>
-  );
   return (
     <View className="pb-1">
       <View className="min-h-touch flex-row items-center gap-3">
         {children}
-        {isOver && onPressOver ? (
-          <Pressable
-            role="button"
-            accessibilityHint={t('targets.selectOverflow')}
-            onPress={onPressOver}
-            className="min-h-touch justify-center active:opacity-60"
-          >
-            <View className="rounded-full border border-danger bg-danger-tint px-2.5">
-              {status}
-            </View>
-          </Pressable>
-        ) : (
-          status
+        {progress && (
+          <Standing
+            progress={progress}
+            testID={`${name}-status`}
+            onPressOver={onPressOver}
+          />
         )}
       </View>
-      {/* Drawn within the controls' 44 points, to leave the text more room. */}
-      <View className="pointer-events-none -mt-1.5">
-        <TargetLine thick progress={progress} testID={`${name}-fill`} />
-      </View>
+      {progress && (
+        // Drawn within the controls' 44 points, to leave the note more room.
+        <View className="pointer-events-none -mt-1.5">
+          <TargetLine thick progress={progress} testID={`${name}-fill`} />
+        </View>
+      )}
     </View>
   );
 }

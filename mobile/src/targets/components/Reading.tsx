@@ -16,7 +16,7 @@ interface Props {
 /** "n / target", and what it is a count of. */
 export function Reading({ value, caption, testID }: Props): ReactNode {
   return (
-    <View className="min-w-0 shrink grow flex-row items-center gap-2">
+    <View className="min-w-0 shrink grow flex-row items-center gap-2 py-1.5">
       <InkText variant="smallStrong" testID={testID} className="max-w-full">
         {typeof value === 'number'
           ? formatNumber(value)

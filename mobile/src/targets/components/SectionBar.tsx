@@ -31,27 +31,6 @@ export function SectionBar({
   if (sections.length === 0) return null;
 
   const section = sectionAt(sections, caret);
-  const opener = (
-    <Pressable
-      role="button"
-      accessibilityHint={t('targets.openQuestions')}
-      onPress={onOpen}
-      className="min-h-touch min-w-0 shrink grow flex-row items-center gap-2 active:opacity-60"
-      testID="section-bar"
-    >
-      {LIST_ICON}
-      <Reading
-        value={section ? (section.progress ?? section.count) : sectionsTotal}
-        caption={
-          section
-            ? words.title(section, sections.indexOf(section))
-            : t('targets.total', { count: sections.length })
-        }
-        testID="section-count"
-      />
-    </Pressable>
-  );
-  if (!section) return opener;
   return (
     <SectionGauge
       name="section"
@@ -59,7 +38,24 @@ export function SectionBar({
       section={section}
       onSelect={onSelect}
     >
-      {opener}
+      <Pressable
+        role="button"
+        accessibilityHint={t('targets.openQuestions')}
+        onPress={onOpen}
+        className="min-h-touch min-w-0 shrink grow flex-row items-center gap-2 active:opacity-60"
+        testID="section-bar"
+      >
+        {LIST_ICON}
+        <Reading
+          value={section ? (section.progress ?? section.count) : sectionsTotal}
+          caption={
+            section
+              ? words.title(section, sections.indexOf(section))
+              : t('targets.total', { count: sections.length })
+          }
+          testID="section-count"
+        />
+      </Pressable>
     </SectionGauge>
   );
 }

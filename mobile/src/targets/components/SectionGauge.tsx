@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { sectionOverflowRange } from '@/counting/domain/overflow';
 import type { Section, TextRange } from '@/counting/types';
 import { Gauge } from './Gauge';
@@ -7,7 +6,7 @@ import { Gauge } from './Gauge';
 interface Props {
   /** The whole note. */
   text: string;
-  section: Section;
+  section: Section | null;
   name: string;
   onSelect: (range: TextRange) => void;
   children: ReactNode;
@@ -21,15 +20,16 @@ export function SectionGauge({
   onSelect,
   children,
 }: Props): ReactNode {
-  if (!section.progress)
-    return <View className="min-h-touch flex-row">{children}</View>;
-
   const selectOverflow = (): void => {
-    const range = sectionOverflowRange(text, section);
+    const range = section && sectionOverflowRange(text, section);
     if (range) onSelect(range);
   };
   return (
-    <Gauge name={name} progress={section.progress} onPressOver={selectOverflow}>
+    <Gauge
+      name={name}
+      progress={section?.progress ?? null}
+      onPressOver={selectOverflow}
+    >
       {children}
     </Gauge>
   );

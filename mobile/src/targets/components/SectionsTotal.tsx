@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { InkText } from '@/components/InkText';
 import { appliesToSections } from '@/counting/domain/tally';
 import type { Tally, TextRange } from '@/counting/types';
+import { useTargetCaption } from '../hooks/useTargetCaption';
 import { useTargetWords } from '../hooks/useTargetWords';
 import { TargetBar } from './TargetBar';
 
@@ -16,6 +17,7 @@ interface Props {
 export function SectionsTotal({ tally, onSelect }: Props): ReactNode {
   const { t } = useTranslation();
   const words = useTargetWords();
+  const caption = useTargetCaption(tally);
   if (appliesToSections(tally))
     return (
       <View className="-mt-2">
@@ -25,7 +27,7 @@ export function SectionsTotal({ tally, onSelect }: Props): ReactNode {
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3">
       <InkText variant="small" tone="soft">
-        {t('targets.total', { count: tally.sections.length })}
+        {`${t('targets.allAnswers')} · ${caption}`}
       </InkText>
       <InkText variant="smallStrong" testID="answers-total">
         {words.amount(tally.sectionsTotal, tally.rule.unit)}

@@ -28,21 +28,18 @@ export function TargetPreview({ tally, values }: Props): ReactNode {
     [tally, unit, breakCost, onTotal],
   );
   const target = targetFormSchema.safeParse(values).data;
-  const progress = target && retally(underRule, tally.text, target).progress;
-  const reading = (
-    <Reading
-      value={progress ?? underRule.progress?.count ?? 0}
-      caption={t('targets.thisNote')}
-      testID="preview-count"
-    />
-  );
-  return progress ? (
-    <View className="-mt-2">
+  const progress = target
+    ? retally(underRule, tally.text, target).progress
+    : null;
+  return (
+    <View className="-mt-3">
       <Gauge name="preview" progress={progress}>
-        {reading}
+        <Reading
+          value={progress ?? underRule.progress?.count ?? 0}
+          caption={t('targets.thisNote')}
+          testID="preview-count"
+        />
       </Gauge>
     </View>
-  ) : (
-    reading
   );
 }

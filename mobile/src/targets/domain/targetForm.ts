@@ -73,11 +73,12 @@ export function emptyTargetForm(unit: DefaultUnit): TargetForm {
   return withUnit({ limit: EMPTY_LIMIT, onTotal: false }, unit);
 }
 
-/** What the questions allow together, if each has a maximum in this unit. */
+/** What the questions allow together, if each limit has a maximum in this unit. */
 function roomOf(sections: readonly Section[], unit: TargetUnit): number | null {
   let room = 0;
   for (const { limit } of sections) {
-    if (!limit?.max || limit.unit !== UNIT_NOUNS[unit]) return null;
+    if (!limit) continue;
+    if (!limit.max || limit.unit !== UNIT_NOUNS[unit]) return null;
     room += limit.max;
   }
   return room > 0 && room <= MAX_TARGET ? room : null;

@@ -9,6 +9,8 @@ export function useTargetCaption(tally: Tally): string {
   const { t } = useTranslation();
   const { unit } = tally.rule;
   const preset = findPreset(tally.target?.presetId);
+  const sms = tally.progress?.sms;
+  if (sms) return t('targets.smsCaption', sms);
   return [
     appliesToSections(tally) && t('targets.allAnswers'),
     preset && UNIT_NOUNS[unit] === 'bytes' && t('targets.nouns.bytes'),

@@ -9,6 +9,11 @@ import { kindOf } from '../domain/limitForm';
 import { UNIT_NOUNS } from '../domain/unitNouns';
 
 const MAX_TITLE_CHARS = 200;
+/** What a form that counts UTF-16 units calls them. */
+const EVERYDAY_UNITS: Partial<Record<TargetUnit, TargetUnit>> = {
+  utf16Units: 'charsWithSpaces',
+  utf16UnitsNoSpaces: 'charsNoSpaces',
+};
 
 export interface TargetWords {
   /** "12 left", "40 to go", "+1 over". */
@@ -17,7 +22,7 @@ export interface TargetWords {
   amount: (count: number, unit: TargetUnit) => string;
   /** "Up to 1,500 bytes", "250–650 words". */
   limit: (limit: Limit, unit: TargetUnit) => string;
-  /** "UTF-8 bytes". */
+  /** An answer's unit: "No spaces", "UTF-8 bytes". */
   unit: (rule: CountRule) => string;
   /** "Hangul 3, Latin letter 1, line break 1". */
   rule: (rule: CountRule) => string;
@@ -37,10 +42,13 @@ export function useTargetWords(): TargetWords {
       t('targets.numbered', { n: index + 1 });
     return {
       amount,
-      status({ status, distance: n, max }) {
+      status({ status, distance: n, max, sms }) {
         if (status === 'short') return t('targets.toGo', { n });
         if (status === 'over') return t('targets.over', { n });
-        return max === null ? t('targets.reached') : t('targets.left', { n });
+        if (max === null) return t('targets.reached');
+        return sms
+          ? t('targets.roomLeft', { count: sms.room - sms.units })
+          : t('targets.left', { n });
       },
       limit: (limit, unit) =>
         t(`targets.limits.${kindOf(limit)}`, {
@@ -48,7 +56,7 @@ export function useTargetWords(): TargetWords {
           amount: amount(limit.max ?? limit.min ?? 0, unit),
         }),
       unit({ unit, skipSpaces }) {
-        const name = t(`targets.units.${unit}`);
+        const name = t(`targets.units.${EVERYDAY_UNITS[unit] ?? unit}`);
         return skipSpaces
           ? `${name} · ${t('targets.units.charsNoSpaces')}`
           : name;

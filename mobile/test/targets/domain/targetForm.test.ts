@@ -45,14 +45,14 @@ test("a job site keeps the writer's number, but not another preset's", () => {
   expect(targetOf(pick(pick(empty, 'x'), 'jobSiteChars')).value).toBe(1000);
 });
 
-test("a job site starts from the sum of the questions' limits, if each has one", () => {
-  const limited = '# 가 (500자 이내)\n# 나 (300~800자)\n';
+test("a job site starts from the sum of the questions' limits", () => {
+  const limited = '# 자기소개서\n# 가 (500자 이내)\n# 나 (300~800자)\n';
   expect(targetOf(pick(empty, 'jobSiteChars', limited))).toMatchObject({
     value: 1300,
     scope: 'sections',
   });
   for (const [id, text] of [
-    ['jobSiteChars', `${limited}# 다`],
+    ['jobSiteChars', `${limited}# 다 (300자 이상)`],
     ['jobSiteBytes', limited],
   ]) {
     expect(targetOf(pick(empty, id, text))).toEqual(findPreset(id).target);

@@ -10,12 +10,15 @@ export const targets = {
 
   progress: 'Target progress',
   left: '{{n, number}} left',
+  roomLeft_one: '{{count, number}} character left',
+  roomLeft_other: '{{count, number}} characters left',
   toGo: '{{n, number}} to go',
   over: '+{{n, number}} over',
   reached: 'Minimum reached',
   selectOverflow: 'Selects the text past the limit',
   allAnswers: 'All answers',
-  thisNote: 'This note now',
+  smsCaption: 'SMS parts ({{units, number}} / {{room, number}})',
+  thisNote: 'in this note now',
 
   limit: 'Limit',
   kinds: { atMost: 'At most', atLeast: 'At least', between: 'Between' },
@@ -85,7 +88,7 @@ export const targets = {
   changePreset: 'Change preset',
   estimate: 'Estimate',
   published: 'Counted by its published rule.',
-  ownLimit: 'The limit that your form gives',
+  ownLimit: 'You set the limit',
   groups: {
     recent: 'Recently used',
     jobs: 'Job applications',

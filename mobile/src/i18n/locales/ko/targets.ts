@@ -13,11 +13,13 @@ export const targets: Korean<typeof english> = {
 
   progress: '목표 진행률',
   left: '{{n, number}} 남음',
+  roomLeft_other: '{{count, number}}자 남음',
   toGo: '{{n, number}} 부족',
   over: '+{{n, number}} 초과',
   reached: '최소 분량 달성',
   selectOverflow: '제한을 넘은 부분을 선택해요',
   allAnswers: '답변 합계',
+  smsCaption: 'SMS 건수({{units, number}} / {{room, number}}자)',
   thisNote: '현재 분량',
 
   limit: '분량 제한',
