@@ -94,8 +94,8 @@ export class History implements StorePlugin {
     });
   }
 
-  async makeRoom(): Promise<void> {
-    await this.turns.runExclusive(() => this.files.giveWay(this.now()));
+  makeRoom(): Promise<boolean> {
+    return this.turns.runExclusive(() => this.files.giveWay(this.now()));
   }
 
   private isDue(noteId: string): boolean {
