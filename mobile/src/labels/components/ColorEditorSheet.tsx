@@ -8,9 +8,9 @@ import { Sheet } from '@/components/Sheet';
 import { TextField } from '@/components/TextField';
 import { sizes } from '@/design-system/tokens/metrics';
 import { useNoteWords } from '@/notes/hooks/useNoteWords';
+import { useCloseForm } from '@/targets/hooks/useCloseForm';
 import { useColorForm } from '../hooks/useColorForm';
 import { useDeleteLabel } from '../hooks/useDeleteLabel';
-import { useGuardedClose } from '../hooks/useGuardedClose';
 import { BrightnessControl } from './BrightnessControl';
 import { ColorDot } from './ColorDot';
 import { ColorWheel } from './ColorWheel';
@@ -30,7 +30,7 @@ export function ColorEditorSheet({
   const { t } = useTranslation();
   const words = useNoteWords();
   const form = useColorForm(color, onSaved);
-  const close = useGuardedClose(form.isDirty, onClose);
+  const close = useCloseForm(form.isDirty, t('labels.discardTitle'), onClose);
   const remove = useDeleteLabel('palette', onClose);
 
   const footer = (

@@ -5,7 +5,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { Sheet } from '@/components/Sheet';
 import { useNotesState } from '@/notes/hooks/useNotesState';
 import { useNotesStore } from '@/notes/hooks/useNotesStore';
-import { useGuardedClose } from '../hooks/useGuardedClose';
+import { useCloseForm } from '@/targets/hooks/useCloseForm';
 import { useNameForm } from '../hooks/useNameForm';
 import { NewNameField } from './NewNameField';
 
@@ -27,7 +27,7 @@ export function FolderSheet({ value, onChange, onClose }: Props): ReactNode {
   const form = useNameForm('folders', async (typed) =>
     pick((await createFolder(typed)).id),
   );
-  const close = useGuardedClose(form.isDirty, onClose);
+  const close = useCloseForm(form.isDirty, t('labels.discardTitle'), onClose);
 
   return (
     <Sheet title={t('labels.folders.pick')} onClose={close}>

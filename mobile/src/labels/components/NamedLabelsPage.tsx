@@ -7,7 +7,7 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { useNotesState } from '@/notes/hooks/useNotesState';
 import { useNotesStore } from '@/notes/hooks/useNotesStore';
-import { useGuardedClose } from '../hooks/useGuardedClose';
+import { useCloseForm } from '@/targets/hooks/useCloseForm';
 import { useNameForm } from '../hooks/useNameForm';
 import { useUses } from '../hooks/useUses';
 import type { NamedKind, NamedLabel } from '../types';
@@ -28,7 +28,7 @@ export function NamedLabelsPage({ kind, icon, onBack }: Props): ReactNode {
   const labels: readonly NamedLabel[] = useNotesState((state) => state[kind]);
   const usesOf = useUses(kind);
   const form = useNameForm(kind, kind === 'folders' ? createFolder : createTag);
-  const back = useGuardedClose(form.isDirty, onBack);
+  const back = useCloseForm(form.isDirty, t('labels.discardTitle'), onBack);
   const [edited, setEdited] = useState<NamedLabel | null>(null);
 
   return (

@@ -5,8 +5,8 @@ import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { TextField } from '@/components/TextField';
 import { useNotesStore } from '@/notes/hooks/useNotesStore';
+import { useCloseForm } from '@/targets/hooks/useCloseForm';
 import { useDeleteLabel } from '../hooks/useDeleteLabel';
-import { useGuardedClose } from '../hooks/useGuardedClose';
 import { useNameForm } from '../hooks/useNameForm';
 import type { NamedKind, NamedLabel } from '../types';
 
@@ -25,7 +25,7 @@ export function RenameSheet({ kind, label, onClose }: Props): ReactNode {
     (typed) => rename(label.id, typed).then(onClose),
     label.name,
   );
-  const close = useGuardedClose(form.isDirty, onClose);
+  const close = useCloseForm(form.isDirty, t('labels.discardTitle'), onClose);
   const remove = useDeleteLabel(kind, onClose);
 
   return (

@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { InkText } from '@/components/InkText';
 import { Sheet } from '@/components/Sheet';
-import { useGuardedClose } from '../hooks/useGuardedClose';
+import { useCloseForm } from '@/targets/hooks/useCloseForm';
 import { useTagPicker } from '../hooks/useTagPicker';
 import { ChipGroup } from './ChipGroup';
 import { NewNameField } from './NewNameField';
@@ -18,7 +18,7 @@ interface Props {
 export function TagSheet({ value, onChange, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { form, chosen, offered, add, remove } = useTagPicker(value, onChange);
-  const close = useGuardedClose(form.isDirty, onClose);
+  const close = useCloseForm(form.isDirty, t('labels.discardTitle'), onClose);
 
   async function finish(): Promise<void> {
     if (!form.isDirty || (await form.submit())) onClose();

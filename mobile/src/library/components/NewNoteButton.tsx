@@ -12,7 +12,7 @@ export function NewNoteButton({ onPress }: { onPress: () => void }): ReactNode {
       role="button"
       aria-label={t('library.newNote')}
       onPress={() => onPress()}
-      className="absolute right-5 mb-6 h-14 w-14 items-center justify-center rounded-xl bg-ink active:opacity-80"
+      className="absolute right-5 z-10 mb-6 h-14 w-14 items-center justify-center rounded-xl bg-ink active:opacity-80"
       style={{ bottom }}
     >
       <Icon name="add" tone="page" size={28} />

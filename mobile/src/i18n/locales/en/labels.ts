@@ -4,8 +4,6 @@ export const labels = {
   uses_one: '{{count, number}} note',
   uses_other: '{{count, number}} notes',
   discardTitle: 'Discard what you entered?',
-  discard: 'Discard',
-  keepEditing: 'Keep editing',
   loading: 'Opening your notes…',
   loadFailed: 'Your notes could not be opened',
   loadFailedHint:

@@ -6,8 +6,6 @@ export const labels: Korean<typeof english> = {
   showAll: '{{n, number}}개 모두 보기',
   uses_other: '메모 {{count, number}}개',
   discardTitle: '입력한 내용을 버릴까요?',
-  discard: '버리기',
-  keepEditing: '계속 입력',
   loading: '메모를 불러오는 중…',
   loadFailed: '메모를 불러오지 못했어요',
   loadFailedHint:

@@ -1,0 +1,35 @@
+import { colord } from 'colord';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { InkText } from '@/components/InkText';
+import { formatNumber } from '@/i18n/formatNumber';
+
+interface Props {
+  count: number;
+  hex: string | undefined;
+}
+
+/** Faint enough for the text to keep its contrast on any colour, black and white included. */
+const TINT = 0.16;
+
+export function CountStrip({ count, hex }: Props): ReactNode {
+  const { t } = useTranslation();
+  const tint = hex && colord(hex).alpha(TINT).toRgbString();
+  return (
+    <View
+      className="min-w-16 items-center justify-center border-r border-line bg-inset px-1"
+      style={tint ? { backgroundColor: tint, borderColor: tint } : undefined}
+    >
+      <InkText
+        variant={count < 10_000 ? 'banner' : 'heading'}
+        testID="note-count"
+      >
+        {formatNumber(count)}
+      </InkText>
+      <InkText variant="caption" tone={tint ? 'ink' : 'soft'}>
+        {t('library.chars', { count })}
+      </InkText>
+    </View>
+  );
+}

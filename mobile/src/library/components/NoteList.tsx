@@ -1,0 +1,107 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { Loading } from '@/components/Loading';
+import { WhenLoaded } from '@/labels/components/WhenLoaded';
+import type { Shelf } from '../domain/Shelf';
+import type { Note } from '@/notes/types';
+import { useMinute } from '../hooks/useMinute';
+import { useNoteActions } from '../hooks/useNoteActions';
+import { NoteCard } from './NoteCard';
+import { NoteMenu } from './NoteMenu';
+import { StorageNotices } from './StorageNotices';
+
+interface Props {
+  shelf: Shelf;
+  /** The list goes back to its top when this changes. */
+  viewKey: string;
+  openNoteId: string | undefined;
+  /** Shown once it is certain that there are no rows. */
+  empty: ReactElement;
+  onOpenNote: (id: string) => void;
+}
+
+/** Lets the last row scroll clear of the + button. */
+const CLEARANCE = 88;
+// It is on by default, and would keep a new first row out of sight.
+const NO_ANCHOR = { disabled: true };
+const idOf = (note: Note): string => note.id;
+
+export function NoteList({
+  shelf,
+  viewKey,
+  openNoteId,
+  empty,
+  onOpenNote,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const { rows, terms, isPartial } = useStore(shelf.listing);
+  const { remove } = useNoteActions();
+  const minute = useMinute();
+  const list = useRef<FlashListRef<Note>>(null);
+  const [menuNoteId, setMenuNoteId] = useState<string | null>(null);
+
+  useLayoutEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [viewKey]);
+
+  const ending = (
+    <WhenLoaded>
+      {isPartial ? (
+        <Loading label={t('library.working')} />
+      ) : (
+        rows.length === 0 && empty
+      )}
+    </WhenLoaded>
+  );
+  return (
+    <View className="flex-1">
+      <FlashList
+        ref={list}
+        testID="note-list"
+        data={rows}
+        keyExtractor={idOf}
+        renderItem={({ item }) => (
+          <NoteCard
+            shelf={shelf}
+            note={item}
+            terms={terms}
+            isOpen={item.id === openNoteId}
+            minute={minute}
+            onOpen={onOpenNote}
+            onMenu={setMenuNoteId}
+            onDelete={remove}
+          />
+        )}
+        ListHeaderComponent={StorageNotices}
+        ListFooterComponent={
+          <View className={rows.length === 0 ? 'pt-12' : undefined}>
+            {ending}
+          </View>
+        }
+        maintainVisibleContentPosition={NO_ANCHOR}
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
+        contentContainerStyle={{ paddingBottom: bottom + CLEARANCE }}
+      />
+      {menuNoteId !== null && (
+        <NoteMenu
+          key={menuNoteId}
+          shelf={shelf}
+          noteId={menuNoteId}
+          onClose={() => setMenuNoteId(null)}
+        />
+      )}
+    </View>
+  );
+}
