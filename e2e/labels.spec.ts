@@ -62,7 +62,7 @@ test('mixes a colour with the wheel, the brightness control and the hex field', 
   await wheel.hover();
   const { x, y, width, height } = await wheel.boundingBox();
   await page.mouse.down();
-  await page.mouse.move(x + width / 2, y + height + 10, { steps: 4 });
+  await page.mouse.move(x + width / 2, y + height + 100, { steps: 8 });
   await page.mouse.up();
   await expect(hex).toHaveValue('#00FFFF');
   await button(page, 'Decrease Brightness').click();

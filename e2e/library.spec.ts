@@ -178,8 +178,9 @@ test('draws only what is in view of a long list, and keeps its place', async ({
     .evaluate((list) => (list.scrollTop = 20_000));
   await expect(rowOf(page, 'Day 999')).toBeHidden();
 
-  await page.mouse.click(200, 450);
-  const [title] = (await noteText(page).inputValue()).split('\n');
+  const title = await page.getByTestId('note-title').last().textContent();
+  await rowOf(page, title).click();
+  await expect(noteText(page)).toBeVisible();
   expect(await rows(page).count()).toBeLessThan(40);
   await button(page, 'Back').click();
   await expect(rowOf(page, title)).toBeInViewport();

@@ -16,7 +16,7 @@ export interface NameForm {
     defaultValue: string;
     error: string | undefined;
     autoCapitalize: 'none' | 'sentences';
-    submitBehavior: 'submit';
+    blurOnSubmit: false;
     returnKeyType: 'done';
     onChangeText: (text: string) => void;
     onSubmitEditing: () => void;
@@ -69,7 +69,7 @@ export function useNameForm(
       defaultValue: initial,
       error: fieldState.error?.message,
       autoCapitalize: kind === 'tags' ? 'none' : 'sentences',
-      submitBehavior: 'submit',
+      blurOnSubmit: false,
       returnKeyType: 'done',
       onChangeText: (text) => {
         form.clearErrors();

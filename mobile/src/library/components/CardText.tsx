@@ -20,7 +20,7 @@ export function CardText({ content }: { content: CardContent }): ReactNode {
           content={title}
           testID="note-title"
           variant="heading"
-          numberOfLines={snippet.text && !flags.includes('conflict') ? 1 : 2}
+          numberOfLines={content.titleLines}
           className="shrink"
         />
       </View>

@@ -16,6 +16,7 @@ import type { Shelf } from '../domain/Shelf';
 import type { Note } from '@/notes/types';
 import { useMinute } from '../hooks/useMinute';
 import { useNoteActions } from '../hooks/useNoteActions';
+import { ListCell } from './ListCell';
 import { NoteCard } from './NoteCard';
 import { NoteMenu } from './NoteMenu';
 import { StorageNotices } from './StorageNotices';
@@ -34,7 +35,8 @@ interface Props {
 const CLEARANCE = 88;
 // It is on by default, and would keep a new first row out of sight.
 const NO_ANCHOR = { disabled: true };
-const idOf = (note: Note): string => note.id;
+// Keyed by note, cells would move on screen but keep their old place in the reading order.
+const placeOf = (_: Note, index: number): string => String(index);
 
 export function NoteList({
   shelf,
@@ -70,7 +72,8 @@ export function NoteList({
         ref={list}
         testID="note-list"
         data={rows}
-        keyExtractor={idOf}
+        keyExtractor={placeOf}
+        CellRendererComponent={ListCell}
         renderItem={({ item }) => (
           <NoteCard
             shelf={shelf}

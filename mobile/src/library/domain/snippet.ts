@@ -13,7 +13,7 @@ import type { SearchIndex } from './search/SearchIndex';
 /** More than the widest row can show. */
 const SNIPPET_UNITS = 140;
 /** What leads up to a match, short enough to leave it in view on the narrowest row. */
-const LEAD_UNITS = 12;
+const LEAD_UNITS = 20;
 /** What the narrowest row shows of a title, where a Latin letter is 1 wide and Hangul 2. */
 const TITLE_WIDTH = 18;
 /** A first line that runs on beyond this is a paragraph, with nothing to preview after it. */

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { noteTitle } from '@/counting/domain/title';
 import type { Progress } from '@/counting/types';
 import { useDates } from '@/i18n/useDates';
 import { useLabelsOf } from '@/labels/hooks/useLabelsOf';
@@ -16,6 +17,8 @@ type Flag = 'conflict' | 'pending' | 'pinned';
 
 export interface CardContent {
   title: MarkedText;
+  /** Undefined for as many as it takes. */
+  titleLines: number | undefined;
   snippet: MarkedText;
   count: number;
   hex: string | undefined;
@@ -26,6 +29,15 @@ export interface CardContent {
   target: { progress: Progress; status: string } | null;
   /** All of the above, for a screen reader. */
   spoken: string;
+}
+
+const COPY_TITLE_CHARS = 30;
+
+/** Shortens a conflict copy's title, so that "(conflict copy)" is never cut off. */
+function withRoomForMark(note: Note): Note {
+  if (!note.conflictOf) return note;
+  const short = noteTitle(note.body, COPY_TITLE_CHARS);
+  return short === noteTitle(note.body) ? note : { ...note, body: `${short}…` };
 }
 
 export function useCardContent(
@@ -41,9 +53,10 @@ export function useCardContent(
   const { counts, progress, defaultUnit: unit } = useTally(shelf, note);
   const [title, snippet] = useMemo(
     () =>
-      [noteWords.title(note), snippetOf(note, terms, shelf.index)].map((text) =>
-        markTerms(text, terms),
-      ),
+      [
+        noteWords.title(withRoomForMark(note)),
+        snippetOf(note, terms, shelf.index),
+      ].map((text) => markTerms(text, terms)),
     [shelf, note, terms, noteWords],
   );
 
@@ -65,8 +78,10 @@ export function useCardContent(
   ]
     .filter(Boolean)
     .join(', ');
+  const lines = snippet.text ? 1 : 2;
   return {
     title,
+    titleLines: note.conflictOf ? undefined : lines,
     snippet,
     count,
     hex: color?.hex,

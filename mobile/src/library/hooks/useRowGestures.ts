@@ -31,12 +31,13 @@ export function useRowGestures(
 ): RowGestures {
   const { haptics } = useServices();
   const [active, setActive] = useState<RowGestures['active']>(null);
+  const swipedId = useSharedValue('');
   const offset = useSharedValue(0);
   const slide = useAnimatedStyle(() => ({
     transform: [{ translateX: offset.get() }],
   }));
 
-  // The list hands a row on to another note.
+  // The list hands a row on to another note, even in the middle of a swipe.
   useLayoutEffect(() => offset.set(0), [note.id, offset]);
 
   const gesture = useMemo(() => {
@@ -60,10 +61,17 @@ export function useRowGestures(
       .activeOffsetX(-SLACK)
       .failOffsetY([-SLACK, SLACK])
       .onBegin(() => setActive(null))
-      .onStart(() => setActive('swipe'))
+      .onStart(() => {
+        swipedId.set(note.id);
+        setActive('swipe');
+      })
       .onUpdate(({ translationX }) => offset.set(Math.min(0, translationX)))
       .onEnd(({ translationX }, wasReleased) => {
-        if (wasReleased && translationX < -REACH)
+        if (
+          wasReleased &&
+          translationX < -REACH &&
+          swipedId.get() === note.id
+        )
           void onSwipe(note).then(settle);
         else settle();
       });

@@ -19,8 +19,8 @@ export const library = {
   filters: 'Sort and filter',
   sortBy: 'Sort by',
   orders: {
-    edited: 'Last edited',
-    created: 'Date created',
+    edited: 'Edited',
+    created: 'Created',
     title: 'Title',
     length: 'Length',
   },
