@@ -19,6 +19,7 @@ import { useNoteActions } from '../hooks/useNoteActions';
 import { ListCell } from './ListCell';
 import { NoteCard } from './NoteCard';
 import { NoteMenu } from './NoteMenu';
+import { PausedWhileHidden } from './PausedWhileHidden';
 import { StorageNotices } from './StorageNotices';
 
 interface Props {
@@ -67,36 +68,38 @@ export function NoteList({
     </WhenLoaded>
   );
   return (
-    <View className="flex-1">
-      <FlashList
-        ref={list}
-        testID="note-list"
-        data={rows}
-        keyExtractor={placeOf}
-        CellRendererComponent={ListCell}
-        renderItem={({ item }) => (
-          <NoteCard
-            shelf={shelf}
-            note={item}
-            terms={terms}
-            isOpen={item.id === openNoteId}
-            minute={minute}
-            onOpen={onOpenNote}
-            onMenu={setMenuNoteId}
-            onDelete={remove}
-          />
-        )}
-        ListHeaderComponent={StorageNotices}
-        ListFooterComponent={
-          <View className={rows.length === 0 ? 'pt-12' : undefined}>
-            {ending}
-          </View>
-        }
-        maintainVisibleContentPosition={NO_ANCHOR}
-        keyboardShouldPersistTaps="handled"
-        onScrollBeginDrag={Keyboard.dismiss}
-        contentContainerStyle={{ paddingBottom: bottom + CLEARANCE }}
-      />
+    <>
+      <PausedWhileHidden>
+        <FlashList
+          ref={list}
+          testID="note-list"
+          data={rows}
+          keyExtractor={placeOf}
+          CellRendererComponent={ListCell}
+          renderItem={({ item }) => (
+            <NoteCard
+              shelf={shelf}
+              note={item}
+              terms={terms}
+              isOpen={item.id === openNoteId}
+              minute={minute}
+              onOpen={onOpenNote}
+              onMenu={setMenuNoteId}
+              onDelete={remove}
+            />
+          )}
+          ListHeaderComponent={StorageNotices}
+          ListFooterComponent={
+            <View className={rows.length === 0 ? 'pt-12' : undefined}>
+              {ending}
+            </View>
+          }
+          maintainVisibleContentPosition={NO_ANCHOR}
+          keyboardShouldPersistTaps="handled"
+          onScrollBeginDrag={Keyboard.dismiss}
+          contentContainerStyle={{ paddingBottom: bottom + CLEARANCE }}
+        />
+      </PausedWhileHidden>
       {menuNoteId !== null && (
         <NoteMenu
           key={menuNoteId}
@@ -105,6 +108,6 @@ export function NoteList({
           onClose={() => setMenuNoteId(null)}
         />
       )}
-    </View>
+    </>
   );
 }

@@ -67,16 +67,12 @@ export function useRowGestures(
       })
       .onUpdate(({ translationX }) => offset.set(Math.min(0, translationX)))
       .onEnd(({ translationX }, wasReleased) => {
-        if (
-          wasReleased &&
-          translationX < -REACH &&
-          swipedId.get() === note.id
-        )
+        if (wasReleased && translationX < -REACH && swipedId.get() === note.id)
           void onSwipe(note).then(settle);
         else settle();
       });
     return Gesture.Race(hold, swipe);
-  }, [haptics, note, offset, onHold, onSwipe]);
+  }, [haptics, note, offset, onHold, onSwipe, swipedId]);
 
   return { gesture, slide, active };
 }
