@@ -8,7 +8,7 @@ export interface DecodedText {
   cutShort: boolean;
 }
 
-/** Null unless the bytes are UTF-8 text. */
+/** Null unless the bytes are UTF-8. */
 export async function decodeUtf8(
   bytes: Uint8Array,
   onProgress?: (done: number, total: number) => unknown,
@@ -26,8 +26,7 @@ export async function decodeUtf8(
   for (let at = 0; at < bytes.length; at += PIECE_BYTES) {
     await onProgress?.(at, bytes.length);
     const piece = decode(bytes.subarray(at, at + PIECE_BYTES));
-    // English in UTF-16 passes for UTF-8, with a zero beside each letter.
-    if (piece === null || piece.includes('\0')) return null;
+    if (piece === null) return null;
     pieces.push(piece);
   }
   return { text: pieces.join(''), cutShort: decode() === null };

@@ -38,6 +38,7 @@ describe('a typed backup', () => {
     ['tabs', JSON.stringify(typedBackup(), null, '\t')],
     ['no indentation', JSON.stringify(typedBackup())],
     ['blank lines around it', `\n\n${clean}\n\n`],
+    ['times in seconds', clean.replace(/(\d{10})000/g, '$1')],
     ['escapes', clean.replace('지', '\\uc9c0')],
     [
       'keys in another order',

@@ -24,7 +24,7 @@ test.each([
 test.each([
   ['photo.png', 'wrongType', 'PNG'],
   ['unicode.txt', 'notUtf8', Buffer.from(`\ufeff${TEXT}`, 'utf16le')],
-  ['unmarked.txt', 'notUtf8', Buffer.from('Hello', 'utf16le')],
+  ['unmarked.txt', 'zeroBytes', Buffer.from('Hello', 'utf16le')],
   ['euc-kr.txt', 'notUtf8', Buffer.from('bec8b3e7', 'hex')],
   ['latin.txt', 'notUtf8', Buffer.from('café', 'latin1')],
   ['blank.md', 'empty', '\ufeff \r\n'],

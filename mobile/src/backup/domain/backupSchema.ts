@@ -28,12 +28,17 @@ export const settingsSchema = preferencesSchema
   .partial();
 export type BackupSettings = z.infer<typeof settingsSchema>;
 
+/** Ten digits are seconds, from 2001 on: as milliseconds they would all fall in early 1970. */
+const momentSchema = timeSchema.overwrite((time) =>
+  time >= 1e9 && time < 1e10 ? time * 1000 : time,
+);
+
 const listSchema = z.array(z.unknown());
 
 /** The file less its items, which are checked one by one so that progress can show. */
 export const outlineSchema = z.object({
   version: z.literal(BACKUP_VERSION),
-  exportedAt: timeSchema,
+  exportedAt: momentSchema,
   settings: settingsSchema,
   folders: listSchema,
   tags: listSchema,
@@ -54,8 +59,14 @@ function nameSchema(kind: LabelKind): z.ZodType<string> {
 }
 
 export const itemSchemas = {
-  folders: folderSchema.extend({ name: nameSchema('folders') }),
+  folders: folderSchema.extend({
+    name: nameSchema('folders'),
+    createdAt: momentSchema,
+  }),
   tags: tagSchema.extend({ name: nameSchema('tags') }),
   palette: paletteColorSchema,
-  notes: noteContentSchema,
+  notes: noteContentSchema.extend({
+    createdAt: momentSchema,
+    updatedAt: momentSchema,
+  }),
 };

@@ -2,9 +2,16 @@ import { decodeUtf8 } from '@/device/decodeUtf8';
 import type { PickedFile } from '@/device/types';
 import { fromJson } from '@/notes/domain/storedValue';
 import type { Progress } from '@/notes/types';
-import type { BackupReading } from '../types';
+import type { BackupFault, BackupReading } from '../types';
 import { MAX_BACKUP_BYTES } from './backupSchema';
 import { checkBackup } from './checkBackup';
+
+function whyNotJson(text: string): BackupFault {
+  const first = /\S/.exec(text)?.[0];
+  if (!first) return { cause: 'empty' };
+  if (text.startsWith('{\0')) return { cause: 'notUtf8' };
+  return { cause: first === '{' ? 'broken' : 'notJson' };
+}
 
 /** Reads and checks a whole file. It rejects only where the system cannot read it. */
 export async function readBackup(
@@ -23,11 +30,7 @@ export async function readBackup(
   if (!decoded) return { fault: { cause: 'notUtf8' } };
 
   const json = fromJson(decoded.text);
-  if (json === undefined) {
-    const first = /\S/.exec(decoded.text)?.[0];
-    if (!first) return { fault: { cause: 'empty' } };
-    return { fault: { cause: first === '{' ? 'broken' : 'notJson' } };
-  }
+  if (json === undefined) return { fault: whyNotJson(decoded.text) };
   return checkBackup(json, (done, total) =>
     onProgress?.(total + done, 2 * total),
   );

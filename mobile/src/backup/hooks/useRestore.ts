@@ -51,7 +51,7 @@ export function useRestore(): Restore {
       } else {
         await tell(
           t('backup.invalid'),
-          `${describeFault(reading.fault, t)} ${t('backup.untouched')}`,
+          `${describeFault(reading.fault, t)}\n${t('backup.untouched')}`,
         );
       }
     }).catch(() => tell(t('backup.unread'), t('backup.unreadHint')));

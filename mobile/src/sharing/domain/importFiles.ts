@@ -26,6 +26,8 @@ async function importFile(
   const decoded = await decodeUtf8(bytes);
   if (!decoded || decoded.cutShort) return 'notUtf8';
   const body = decoded.text;
+  // English in UTF-16 passes for UTF-8, with a zero beside each letter.
+  if (body.includes('\0')) return 'zeroBytes';
   if (isBlank(body)) return 'empty';
   if (exceedsNoteLimit(body)) return 'tooLong';
   return store.addNotes([{ body }]).then(() => null, storageFailureOf);

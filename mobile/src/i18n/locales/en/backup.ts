@@ -28,7 +28,7 @@ export const backup = {
     notJson:
       'The file is not JSON. Choose a .json file made by “Create backup”.',
     broken:
-      'The file is cut off or damaged: its JSON cannot be read to the end.',
+      'The file is cut off or damaged: its JSON cannot be read to the end. If it was edited by hand, check its commas and quotation marks.',
     foreign:
       'The file is JSON, but not a backup of notes. It may be another app’s.',
     newer:

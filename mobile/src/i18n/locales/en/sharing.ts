@@ -40,6 +40,8 @@ export const sharing = {
   causes: {
     wrongType: 'It is not a .txt or .md file.',
     notUtf8: 'It is not UTF-8 text. Save it again with UTF-8 as its encoding.',
+    zeroBytes:
+      'It holds zero bytes, so it is UTF-16 or not text at all. Save it again as plain UTF-8 text.',
     empty: 'It has no text.',
     tooLong: 'It is longer than a note’s {{limit, number}} characters.',
     unreadable:

@@ -17,7 +17,7 @@ export const backup: Korean<typeof english> = {
     '메모가 백업 한도인 {{limit}}MB를 넘어요. 대신 zip 파일로 내보내 주세요.',
 
   restore: '복원하기',
-  restoreHint: '백업 파일을 골라 내용을 먼저 확인해요',
+  restoreHint: '백업 파일을 골라 내용을 확인해요',
   checking: '백업을 확인하는 중…',
   unread: '파일을 열지 못했어요',
   unreadHint: '클라우드에 있는 파일이라면 내려받은 뒤 다시 시도해 주세요.',
@@ -29,7 +29,8 @@ export const backup: Korean<typeof english> = {
     notUtf8: 'UTF-8 텍스트가 아니에요. 백업은 UTF-8로 저장된 .json 파일이에요.',
     notJson:
       'JSON 파일이 아니에요. ‘백업 만들기’로 만든 .json 파일을 골라 주세요.',
-    broken: '파일이 중간에 잘렸거나 손상되어 끝까지 읽을 수 없어요.',
+    broken:
+      '파일이 중간에 잘렸거나 손상되어 끝까지 읽을 수 없어요. 직접 고친 파일이라면 쉼표와 따옴표를 확인해 주세요.',
     foreign:
       'JSON 파일이지만 메모 백업은 아니에요. 다른 앱의 파일일 수 있어요.',
     newer:

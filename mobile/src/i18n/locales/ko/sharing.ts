@@ -39,6 +39,8 @@ export const sharing: Korean<typeof english> = {
     wrongType: '.txt나 .md 파일이 아니에요.',
     notUtf8:
       'UTF-8 텍스트가 아니에요. 인코딩을 UTF-8로 바꿔 다시 저장해 주세요.',
+    zeroBytes:
+      '널 문자가 들어 있어요. UTF-16이거나 텍스트가 아닌 파일이니 UTF-8 텍스트로 다시 저장해 주세요.',
     empty: '내용이 없는 파일이에요.',
     tooLong: '메모 하나의 한도인 {{limit, number}}자를 넘어요.',
     unreadable: '파일을 읽지 못했어요. 클라우드에 있다면 먼저 내려받아 주세요.',
