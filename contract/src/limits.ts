@@ -12,3 +12,5 @@ export const MAX_TAGS_PER_NOTE = 100;
 export const MAX_ID_UNITS = 100;
 /** How many of its latest save ids a note carries. */
 export const LINEAGE_LENGTH = 32;
+/** The end of the year 9999. */
+export const MAX_TIME = 253_402_300_799_999;

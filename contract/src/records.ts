@@ -5,6 +5,7 @@ import {
   MAX_NAME_UNITS,
   MAX_NOTE_UNITS,
   MAX_TAGS_PER_NOTE,
+  MAX_TIME,
 } from './limits';
 import { targetSchema } from './target';
 
@@ -17,8 +18,8 @@ export const idSchema = z
   .max(MAX_ID_UNITS)
   .regex(/^(?!\.+$)[\u0020-\u007e\u00a0-\ud7ff]+$/);
 
-/** Milliseconds since 1970, up to the end of the year 9999. */
-export const timeSchema = z.int().min(0).max(253_402_300_799_999);
+/** Milliseconds since 1970. */
+export const timeSchema = z.int().min(0).max(MAX_TIME);
 
 const nameSchema = z.string().min(1).max(MAX_NAME_UNITS);
 

@@ -38,3 +38,26 @@ export const bodiesOf = (store: NotesStore) =>
   notesOf(store)
     .map(({ body }) => body)
     .sort();
+
+/** Kills the app that uses `storage`, and gives the store of the next start. */
+export const reopen = async (storage: MemoryStorage) =>
+  (await openTestStore({ storage: storage.restart() })).store;
+
+/** What the next start finds after a kill at each write of `work`, then after none. */
+export async function killAtEachWrite(
+  { values }: MemoryStorage,
+  work: (store: NotesStore) => Promise<unknown>,
+) {
+  const outcomes = [];
+  for (let writes = 0, killed = true; killed; writes++) {
+    const storage = createMemoryStorage(values);
+    const { store } = await openTestStore({ storage });
+    storage.killAfter(writes);
+    await work(store).catch((error) => {
+      if (!storage.killed) throw error;
+    });
+    killed = storage.killed;
+    outcomes.push(await openTestStore({ storage: storage.restart() }));
+  }
+  return outcomes;
+}

@@ -35,11 +35,6 @@ export class Ledger {
     this.head = new HeadList(storage, this.disk, this.catalog);
   }
 
-  /** Now, or just after `previous` if this device's clock is behind it. */
-  timeAfter(previous = 0): number {
-    return Math.max(this.now(), previous + 1);
-  }
-
   /** A note that the caller has just committed, as screens see it. */
   shown(id: string): Note {
     const note = this.catalog.notes.get(id);

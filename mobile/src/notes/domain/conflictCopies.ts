@@ -2,7 +2,7 @@ import type { NoteContent } from '@inktally/contract';
 import type { NoteEntry } from './entries';
 import type { Ledger } from './Ledger';
 import { descend, holds, latest, partOf, saveId } from './lineage';
-import { isLive, nextSave, queued } from './versions';
+import { isLive, queued } from './versions';
 
 export interface ConflictCopy {
   note: NoteContent;
@@ -44,19 +44,4 @@ export async function conflictCopyOf(
     }
     dealtWith ||= holds(taken.lineage, lineage);
   }
-}
-
-/**
- * A copy can arrive before the text that beat it, and then looks like a needless
- * twin. If it is deleted, saving the original anew makes that text conflict
- * again, where it would have overwritten the only one left.
- */
-export function savesToOutliveCopy(
-  { catalog, crypto }: Ledger,
-  copy: NoteContent,
-): NoteEntry[] {
-  const original = catalog.live(copy.conflictOf);
-  if (original?.value.body !== copy.body) return [];
-  const content = { ...original.value, lineage: [] };
-  return [nextSave(original, content, crypto.uuid(), original.value)];
 }

@@ -1,10 +1,10 @@
 import type { NoteContent } from '@inktally/contract';
 import type { Note, ReplaceReason } from '../types';
-import { conflictCopyOf, savesToOutliveCopy } from './conflictCopies';
+import { conflictCopyOf } from './conflictCopies';
 import { putBack } from './editing';
 import { succeeds } from './errors';
 import type { Ledger } from './Ledger';
-import { savesToKeepCopies } from './outgrownCopies';
+import { safeguards } from './safeguards';
 import { nextDeletion } from './versions';
 
 export const UNDO_DELETE_MS = 5000;
@@ -71,11 +71,7 @@ export class Deletions {
     const undo = { note, cancel: (): void => undefined };
     waiting.set(id, undo);
     try {
-      await ledger.commit('edit', [
-        savesToKeepCopies(ledger, [entry]),
-        savesToOutliveCopy(ledger, note),
-        [marker],
-      ]);
+      await ledger.commit('edit', [safeguards(ledger, [marker]), [marker]]);
     } catch (error) {
       waiting.delete(id);
       throw error;

@@ -13,6 +13,16 @@ import type { NoteEntry } from './entries';
 import type { Ledger } from './Ledger';
 import { differingLabels, nextSave, pickLabels } from './versions';
 
+const MAX_SKEW_MS = 24 * 3_600_000;
+
+/**
+ * An edit is dated after the text that it changes, also on a slower clock. Only
+ * a date far in the future, from a clock that was plainly wrong, is let go.
+ */
+function editTime(now: number, previous: number): number {
+  return previous - now > MAX_SKEW_MS ? now : Math.max(now, previous + 1);
+}
+
 function blankNote({ crypto, now }: Ledger, id = crypto.uuid()): NoteContent {
   return {
     id,
@@ -63,7 +73,7 @@ export async function rewrite(
     ...note,
     ...pickLabels(change),
     body: change.body,
-    updatedAt: ledger.timeAfter(note.updatedAt),
+    updatedAt: editTime(ledger.now(), note.updatedAt),
     contentHash: await ledger.crypto.sha256(change.body),
   };
   return edit(ledger, content, draft);

@@ -1,8 +1,9 @@
-import type {
-  Folder,
-  PaletteColor,
-  RemoteLabel,
-  Tag,
+import {
+  MAX_TIME,
+  type Folder,
+  type PaletteColor,
+  type RemoteLabel,
+  type Tag,
 } from '@inktally/contract';
 import type { LabelKind } from '../types';
 import type { LabelEntry } from './entries';
@@ -20,7 +21,8 @@ export function labelChange(
   label: RemoteLabel,
 ): LabelEntry {
   const old = ledger.catalog.labels.get(kind, label.id);
-  const updatedAt = ledger.timeAfter(old?.value.updatedAt);
+  const winning = Math.min((old?.value.updatedAt ?? 0) + 1, MAX_TIME);
+  const updatedAt = Math.max(ledger.now(), winning);
   return { kind, value: { ...label, updatedAt }, status: 'pending' };
 }
 

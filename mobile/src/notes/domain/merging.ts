@@ -29,7 +29,7 @@ function newer(a: NoteContent, b: NoteContent): NoteContent {
 }
 
 /** The one version that has seen the other's latest change to this part. */
-function ahead(
+export function ahead(
   a: NoteContent,
   b: NoteContent,
   part: Part,

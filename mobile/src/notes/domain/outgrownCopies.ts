@@ -71,12 +71,11 @@ export function retirements(ledger: Ledger): NoteEntry[] {
  */
 export function savesToKeepCopies(
   ledger: Ledger,
-  givenUp: readonly NoteEntry[],
+  givenUp: ReadonlySet<string>,
 ): NoteEntry[] {
-  const ids = new Set(givenUp.map(({ value }) => value.id));
   return families(ledger)
     .flatMap((family) => {
-      const staying = family.filter(({ value }) => !ids.has(value.id));
+      const staying = family.filter(({ value }) => !givenUp.has(value.id));
       if (staying.length === family.length) return [];
       const stillOutgrown = outgrownIn(staying);
       return outgrownIn(family).filter(

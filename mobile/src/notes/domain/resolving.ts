@@ -2,7 +2,7 @@ import type { ConflictChoice, Note } from '../types';
 import type { Deletions } from './deletion';
 import { rewrite, setLabels } from './editing';
 import type { Ledger } from './Ledger';
-import { savesToKeepCopies } from './outgrownCopies';
+import { safeguards } from './safeguards';
 
 export async function resolveConflict(
   ledger: Ledger,
@@ -18,10 +18,7 @@ export async function resolveConflict(
   }
   if (keep === 'copy' && copy.body !== original.body) {
     const entry = await rewrite(ledger, original, { body: copy.body });
-    await ledger.commit('resolve', [
-      savesToKeepCopies(ledger, [entry]),
-      [entry],
-    ]);
+    await ledger.commit('resolve', [safeguards(ledger, [entry]), [entry]]);
   }
   await deletions.delete(copyId);
   return ledger.shown(original.id);

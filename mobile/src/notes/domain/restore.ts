@@ -9,7 +9,7 @@ import type { LabelEntry } from './entries';
 import { succeeds } from './errors';
 import { sameNameAliases } from './labelEditing';
 import type { Ledger } from './Ledger';
-import { savesToKeepCopies } from './outgrownCopies';
+import { safeguards } from './safeguards';
 import {
   labelsToPutBack,
   labelsToRemove,
@@ -27,7 +27,7 @@ async function carryOut(
 ): Promise<void> {
   const stages = [
     labels.filter(({ value }) => !('deleted' in value)),
-    savesToKeepCopies(ledger, [...updated, ...removed]),
+    safeguards(ledger, [...updated, ...removed]),
     [...added, ...copied],
     updated,
     removed,

@@ -5,7 +5,8 @@ import { conflictCopyOf } from './conflictCopies';
 import { putBack } from './editing';
 import type { NoteEntry } from './entries';
 import type { Ledger } from './Ledger';
-import { holds, holdsPart, latest } from './lineage';
+import { holds, latest } from './lineage';
+import { ahead } from './merging';
 import { differingLabels, isLive, nextDeletion, vouchFor } from './versions';
 
 /** Writes in their order: whatever gives up a text comes after all that add one. */
@@ -45,8 +46,7 @@ async function planMerge(
   const takesOver = isNewer(incoming, stored);
   const [newer, older] = takesOver ? [incoming, stored] : [stored, incoming];
   const conflicts =
-    older.body !== newer.body &&
-    !holdsPart(newer.lineage, older.lineage, 'text');
+    older.body !== newer.body && ahead(newer, older, 'text') !== newer;
   if (conflicts) {
     const { toStore, dealtWith } = await conflictCopyOf(ledger, older);
     if (takesOver || !dealtWith) {

@@ -27,6 +27,8 @@ const linkSchema = z.object({
   cursor: revisionSchema,
   /** The notes' revisions are from before `owner`, and yet to be forgotten. */
   staleRevisions: z.boolean(),
+  /** The unreadable records for whose sake the account was last pulled whole. */
+  refetched: z.array(z.string()),
   lastSyncAt: z.number().nullable(),
 });
 export type Link = z.infer<typeof linkSchema>;
@@ -37,6 +39,7 @@ const NO_LINK: Link = {
   signedIn: null,
   cursor: NO_REVISION,
   staleRevisions: false,
+  refetched: [],
   lastSyncAt: null,
 };
 

@@ -72,6 +72,7 @@ export class Session {
   private async syncOnce(): Promise<void> {
     const { store, link, now } = this.options;
     await store.load();
+    await this.rewindForUnreadable();
     try {
       await this.exchange();
     } catch (error) {
@@ -90,6 +91,15 @@ export class Session {
     this.failures = 0;
     const refused = this.refusals.list();
     this.report({ phase: 'idle', error: null, lastSyncAt, refused });
+  }
+
+  /** The server may hold what the device can no longer read. */
+  private async rewindForUnreadable(): Promise<void> {
+    const { store, link } = this.options;
+    const known = new Set(link.value.refetched);
+    const refetched = store.state.getState().unreadable.map(({ id }) => id);
+    if (refetched.every((id) => known.has(id))) return;
+    await this.step(() => link.update({ cursor: NO_REVISION, refetched }));
   }
 
   private async exchange(): Promise<void> {

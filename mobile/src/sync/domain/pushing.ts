@@ -18,6 +18,12 @@ export async function pushLabels(exchange: Exchange): Promise<number> {
       const value = await step(() =>
         client.pushLabel(scope, kind, entry.value),
       );
+      if (
+        value.id !== entry.value.id ||
+        value.updatedAt < entry.value.updatedAt
+      ) {
+        throw new SyncError('badAnswer');
+      }
       await step(() => replica.receiveLabels([{ kind, value }]));
     } catch (error) {
       refusals.take(entry, error);

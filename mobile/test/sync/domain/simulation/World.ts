@@ -2,7 +2,7 @@ import type { Collection } from '@/notes/types';
 import { TestClock } from '../../../support/TestClock';
 import { testCrypto } from '../../../support/testStore';
 import { FakeServer, type ServerSnapshot } from '../../FakeServer';
-import { Device, PASSWORD } from './Device';
+import { Device, PASSWORD } from '../Device';
 import { Dice } from './Dice';
 import { Referee } from './Referee';
 import { Wire } from './Wire';

@@ -1,6 +1,6 @@
 import { LINEAGE_LENGTH } from '@inktally/contract';
 import type { NoteLabels } from '@/notes/types';
-import type { Device } from './Device';
+import type { Device } from '../Device';
 import { HOME, WORK, type World } from './World';
 
 export type Action = (world: World, device: Device) => unknown;
@@ -117,6 +117,11 @@ const restore: Action = async (world, device) => {
   referee.recall(backup.notes);
   if (mode === 'replace') referee.giveUp(before, [...backup.notes]);
   const receipt = await device.store.restore(backup, mode);
+  // A copy that Merge makes is an edit too.
+  const known = new Set(before.map(({ id }) => id));
+  referee.excuse(
+    device.notes.map(({ id }) => id).filter((id) => !known.has(id)),
+  );
   device.screen.restored = { receipt, before, after: device.notes };
 };
 

@@ -3,7 +3,7 @@ import type { NoteContent } from '@inktally/contract';
 import { NameError } from '@/notes/domain/errors';
 import { settle } from '../../../support/TestClock';
 import { ACTIONS, moveTo } from './actions';
-import type { Device } from './Device';
+import type { Device } from '../Device';
 import { coveredCopies } from './Referee';
 import { HOME, WORK, World } from './World';
 

@@ -2,11 +2,11 @@ import { createNotesStore } from '@/notes/domain/createNotesStore';
 import type { Note, NotesStore, RestoreReceipt } from '@/notes/types';
 import { createSyncEngine } from '@/sync/domain/createSyncEngine';
 import type { SyncEngine } from '@/sync/domain/status';
-import { createMemoryStorage } from '../../../support/memoryStorage';
-import { TestClock } from '../../../support/TestClock';
-import { notesOf, testCrypto } from '../../../support/testStore';
-import type { FakeServer } from '../../FakeServer';
-import { FakeSyncClient } from '../../FakeSyncClient';
+import { createMemoryStorage } from '../../support/memoryStorage';
+import { TestClock } from '../../support/TestClock';
+import { notesOf, testCrypto } from '../../support/testStore';
+import type { FakeServer } from '../FakeServer';
+import { FakeSyncClient } from '../FakeSyncClient';
 
 export const PASSWORD = 'correct horse';
 
