@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Progress } from '@/counting/types';
-import { Standing } from './Standing';
 import { TargetLine } from './TargetLine';
+import { TargetStatusText } from './TargetStatusText';
 
 interface Props {
   progress: Progress | null;
@@ -26,7 +26,7 @@ export function Gauge({
       <View className="min-h-touch flex-row items-center gap-3">
         {children}
         {progress && (
-          <Standing
+          <TargetStatusText
             progress={progress}
             testID={`${name}-status`}
             onPressOver={onPressOver}
