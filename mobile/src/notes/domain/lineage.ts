@@ -51,13 +51,33 @@ export function typedFrom(id: string, source: string): string {
   return `${id}.${partOf(source, 'text')}`;
 }
 
-/** The texts that the latest saves of `lineages` were typed from, at any remove. */
-export function earlierDrafts(lineages: readonly Lineage[]): Set<string> {
+/** Maps each typed text id in `lineages` to the text id that it was typed from. */
+function mapTextSources(lineages: readonly Lineage[]): Map<string, string> {
   const sources = new Map<string, string>();
   for (const id of lineages.flat()) {
     const source = id.split('.')[PARTS.length];
     if (source) sources.set(partOf(id, 'text'), source);
   }
+  return sources;
+}
+
+const RESAVE_PREFIX = 'same';
+
+/** Creates the text id of a re-save: a save that leaves the body unchanged. */
+export function createResaveTextId(uuid: string): string {
+  return (RESAVE_PREFIX + uuid).slice(0, PART_WIDTH.text);
+}
+
+/** If the latest text id of `lineage` is a re-save's, returns the text id that it duplicates. */
+export function findResaveSource(lineage: Lineage): string | undefined {
+  const textId = partOf(latest(lineage), 'text');
+  if (!textId.startsWith(RESAVE_PREFIX)) return undefined;
+  return mapTextSources([lineage]).get(textId);
+}
+
+/** The texts that the latest saves of `lineages` were typed from, at any remove. */
+export function earlierDrafts(lineages: readonly Lineage[]): Set<string> {
+  const sources = mapTextSources(lineages);
   const drafts = new Set<string>();
   for (const lineage of lineages) {
     let draft = sources.get(partOf(latest(lineage), 'text'));

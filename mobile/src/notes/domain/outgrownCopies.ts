@@ -4,6 +4,7 @@ import type { Ledger } from './Ledger';
 import {
   descend,
   earlierDrafts,
+  findResaveSource,
   isKept,
   keptId,
   latest,
@@ -30,13 +31,21 @@ function families({ catalog }: Ledger): NoteEntry[][] {
  * devices typing in one note would leave such a copy for every save.
  */
 function outgrownIn(family: readonly NoteEntry[]): NoteEntry[] {
-  const drafts = earlierDrafts(family.map(({ value }) => value.lineage));
+  const lineages = family.map(({ value }) => value.lineage);
+  const ancestorTextIds = earlierDrafts(lineages);
+  // Excludes re-saves, so that two re-saves of one body cannot supersede each other.
+  const editedTextIds = earlierDrafts(
+    lineages.filter((lineage) => findResaveSource(lineage) === undefined),
+  );
   return family.filter(({ value: { lineage, conflictOf } }) => {
     const id = latest(lineage);
     const text = partOf(id, 'text');
+    const isSuperseded =
+      ancestorTextIds.has(text) ||
+      editedTextIds.has(findResaveSource(lineage) ?? text);
     return (
       conflictOf !== null &&
-      drafts.has(text) &&
+      isSuperseded &&
       (id === firstSaveId(text) || isKept(id))
     );
   });

@@ -17,7 +17,7 @@ export async function resolveConflict(
     return setLabels(ledger, copyId, { conflictOf: null });
   }
   if (keep === 'copy' && copy.body !== original.body) {
-    const entry = await rewrite(ledger, original, { body: copy.body });
+    const entry = await rewrite(ledger, original, { body: copy.body }, copy);
     await ledger.commit('resolve', [safeguards(ledger, [entry]), [entry]]);
   }
   await deletions.delete(copyId);

@@ -1,5 +1,6 @@
 import type { NoteEntry } from './entries';
 import type { Ledger } from './Ledger';
+import { createResaveTextId } from './lineage';
 import { savesToKeepCopies } from './outgrownCopies';
 import { nextSave } from './versions';
 
@@ -23,7 +24,7 @@ function savesToOutliveTwins(
     nextSave(
       entry,
       { ...entry.value, lineage: [] },
-      crypto.uuid(),
+      createResaveTextId(crypto.uuid()),
       entry.value,
     ),
   );
