@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { PAGE_ROWS } from '../../src/db/RecordRepository';
 import { plainNote, register, serverForSuite } from '../support/calls';
 
-const server = serverForSuite();
+const server = serverForSuite({ DATABASE_CONNECTIONS: '20' });
 
 const times = (length, make) =>
   Promise.all(Array.from({ length }, (_, n) => make(n)));

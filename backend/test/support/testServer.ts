@@ -11,6 +11,8 @@ export async function startTestServer(settings: Environment = {}) {
   const database = await createScratchDatabase();
   const config = readConfig({
     DATABASE_URL: database.url,
+    // Test files run in parallel, and the default `max_connections` is 100.
+    DATABASE_CONNECTIONS: '4',
     PORT: '0',
     SIGN_IN_LIMIT: '100000',
     SIGN_UP_LIMIT: '100000',

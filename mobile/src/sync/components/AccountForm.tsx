@@ -7,8 +7,7 @@ import {
 } from 'react-hook-form';
 import { Button, type ButtonKind } from '@/components/Button';
 import { Notice } from '@/components/Notice';
-import type { SyncFailure } from '../domain/status';
-import { failureOf } from '../failureOf';
+import { failureOf, type SyncFailure } from '../domain/status';
 import type { FieldKind, FormFields } from '../forms';
 import { useAccountCall, type AccountCall } from '../hooks/useAccountCall';
 import { useFailureWords } from '../hooks/useFailureWords';

@@ -10,7 +10,7 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { useNotesState } from '@/notes/hooks/useNotesState';
 import { choose } from '../api';
-import { failureOf } from '../failureOf';
+import { failureOf } from '../domain/status';
 import { useAccountCall } from '../hooks/useAccountCall';
 import { useFailureWords } from '../hooks/useFailureWords';
 import { useSyncStatus } from '../hooks/useSyncStatus';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ask } from '@/components/dialog/ask';
 import { showSnackbar } from '@/components/snackbar/showSnackbar';
 import { disconnect } from '../api';
-import { failureOf } from '../failureOf';
+import { failureOf } from '../domain/status';
 import { useAccountCall } from './useAccountCall';
 import { useFailureWords } from './useFailureWords';
 import { useUnsentCount } from './useUnsentCount';
