@@ -1,7 +1,12 @@
 import type { Config } from 'tailwindcss';
-import app from '../mobile/tailwind.config';
+import appConfig from '../mobile/tailwind.config';
 
 export default {
-  ...app,
+  ...appConfig,
   content: ['../mobile/App.tsx', '../mobile/src/**/*.{ts,tsx}'],
+  theme: {
+    ...appConfig.theme,
+    // Tailwind's browser reset colours placeholders with `gray.400`, which overrides `placeholderTextColor`.
+    colors: { ...appConfig.theme.colors, gray: { 400: 'var(--muted)' } },
+  },
 } satisfies Config;

@@ -38,7 +38,7 @@ export function TextField({
           cursorColor={colors.accent}
           textAlignVertical="center"
           className={clsx(
-            'min-h-12 min-w-0 flex-1 rounded-lg border bg-inset px-3.5 py-2 font-sans text-heading text-ink placeholder:text-muted',
+            'min-h-12 min-w-0 flex-1 rounded-lg border bg-inset px-3.5 py-2 font-sans text-heading text-ink',
             error ? 'border-danger' : 'border-line-field',
           )}
           {...input}

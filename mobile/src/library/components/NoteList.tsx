@@ -14,6 +14,7 @@ import { Loading } from '@/components/Loading';
 import { WhenLoaded } from '@/labels/components/WhenLoaded';
 import type { Shelf } from '../domain/Shelf';
 import type { Note } from '@/notes/types';
+import { useHasPartialLoadFailure } from '../hooks/useHasPartialLoadFailure';
 import { useMinute } from '../hooks/useMinute';
 import { useNoteActions } from '../hooks/useNoteActions';
 import { ListCell } from './ListCell';
@@ -50,6 +51,7 @@ export function NoteList({
   const { bottom } = useSafeAreaInsets();
   const { rows, terms, isPartial } = useStore(shelf.listing);
   const { remove } = useNoteActions();
+  const hasPartialLoadFailure = useHasPartialLoadFailure();
   const minute = useMinute();
   const list = useRef<FlashListRef<Note>>(null);
   const [menuNoteId, setMenuNoteId] = useState<string | null>(null);
@@ -58,7 +60,8 @@ export function NoteList({
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [viewKey]);
 
-  const ending = (
+  // `StorageNotices` reports a partial load failure in the header.
+  const footer = !hasPartialLoadFailure && (
     <WhenLoaded>
       {isPartial ? (
         <Loading label={t('library.working')} />
@@ -91,7 +94,7 @@ export function NoteList({
           ListHeaderComponent={StorageNotices}
           ListFooterComponent={
             <View className={rows.length === 0 ? 'pt-12' : undefined}>
-              {ending}
+              {footer}
             </View>
           }
           maintainVisibleContentPosition={NO_ANCHOR}

@@ -39,7 +39,7 @@ export function SearchField({
         returnKeyType="search"
         onChangeText={onChange}
         onFocus={onFocus}
-        className="min-h-touch min-w-0 flex-1 px-2 py-0 font-sans text-heading text-ink outline-none placeholder:text-muted"
+        className="min-h-touch min-w-0 flex-1 px-2 py-0 font-sans text-heading text-ink outline-none"
       />
       {!isEmpty && (
         <IconButton

@@ -5,6 +5,7 @@ import { Notice } from '@/components/Notice';
 import { succeeds } from '@/notes/domain/errors';
 import { useNotesState } from '@/notes/hooks/useNotesState';
 import { useNotesStore } from '@/notes/hooks/useNotesStore';
+import { useHasPartialLoadFailure } from '../hooks/useHasPartialLoadFailure';
 
 const PLACE = 'mx-4 mb-2.5';
 
@@ -13,12 +14,10 @@ export function StorageNotices(): ReactNode {
   const { t } = useTranslation();
   const { load } = useNotesStore();
   const unreadable = useNotesState((state) => state.unreadable);
-  const isCutShort = useNotesState(
-    ({ phase, notes }) => phase === 'failed' && notes.size > 0,
-  );
+  const hasPartialLoadFailure = useHasPartialLoadFailure();
   const [isDismissed, setDismissed] = useState(false);
 
-  if (isCutShort) {
+  if (hasPartialLoadFailure) {
     return (
       <Notice
         tint="danger"
