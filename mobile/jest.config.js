@@ -16,7 +16,10 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.phone.test.{ts,tsx}'],
     resolver: 'react-native-worklets/jest/resolver.js',
-    setupFilesAfterEnv: ['<rootDir>/test/support/nativeModules.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/nativeModules.ts',
+      '<rootDir>/test/support/timerSetup.ts',
+    ],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     transform: {
       '\\.[jt]sx?$': [

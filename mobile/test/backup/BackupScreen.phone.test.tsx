@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { unzipSync } from 'fflate';
 import { useSyncConnected } from '@/sync/hooks/useSyncConnected';
@@ -9,6 +9,7 @@ import {
   willRefuseFolder,
 } from '../support/phoneFiles';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 import { typedBackup } from './typedBackup';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -19,39 +20,36 @@ jest.mock('@/sync/hooks/useSyncConnected', () => ({
   useSyncConnected: jest.fn(() => false),
 }));
 
-const PATIENCE = { timeout: 30_000 };
-const press = async (name) =>
-  userEvent.press(await screen.findByRole('button', { name }, PATIENCE));
 const expectText = async (text) =>
-  expect(await screen.findByText(text, {}, PATIENCE)).toBeOnTheScreen();
+  expect(await screen.findByText(text)).toBeOnTheScreen();
 
 async function chooseTypedBackup() {
   willPick({ 'backup.json': JSON.stringify(typedBackup()) });
-  await press(/^Restore,/);
+  await pressButton(/^Restore,/);
 }
 
 beforeEach(async () => {
   await renderApp();
-  await press('Settings');
-  await press('Backup and restore');
+  await pressButton('Settings');
+  await pressButton('Backup and restore');
 });
 
 test('imported notes go into a backup and a zip', async () => {
   willPick({ 'a.txt': '\ufeff제주 🍊', 'b.md': new Uint8Array([0xbe, 0xc8]) });
-  await press(/^Import text files/);
+  await pressButton(/^Import text files/);
   await expectText(/It is not UTF-8 text/);
-  await press('Done');
+  await pressButton('Done');
 
   let folder = willPickFolder();
-  await press(/^Create backup/);
-  await press('Save to a folder');
+  await pressButton(/^Create backup/);
+  await pressButton('Save to a folder');
   expect((await folder.list()[0].json()).notes).toMatchObject([
     { body: '제주 🍊' },
   ]);
 
   folder = willPickFolder();
-  await press(/^Export all notes/);
-  await press('Save to a folder');
+  await pressButton(/^Export all notes/);
+  await pressButton('Save to a folder');
   expect(Object.keys(unzipSync(folder.list()[0].bytesSync()))).toEqual([
     '제주 🍊.txt',
   ]);
@@ -59,22 +57,22 @@ test('imported notes go into a backup and a zip', async () => {
 
 test('a backup that the system refuses can be copied instead', async () => {
   willRefuseFolder();
-  await press(/^Create backup/);
-  await press('Save to a folder');
-  await press('Copy instead');
+  await pressButton(/^Create backup/);
+  await pressButton('Save to a folder');
+  await pressButton('Copy instead');
   expect(JSON.parse(setStringAsync.mock.lastCall[0]).format).toBe(
     'notes-backup',
   );
 });
 
 test('while sync is connected, Replace all says that it reaches every device', async () => {
-  await press('Back');
+  await pressButton('Back');
   useSyncConnected.mockReturnValue(true);
-  await press('Backup and restore');
+  await pressButton('Backup and restore');
   await chooseTypedBackup();
-  await press('Replace all');
+  await pressButton('Replace all');
   await expectText(/this reaches every device/);
-  await press('Cancel');
+  await pressButton('Cancel');
   useSyncConnected.mockReturnValue(false);
 });
 
@@ -85,19 +83,19 @@ test('a failed restore says why, and a failed Undo can be tried again', async ()
       async () => {
         await work();
         await expectText(/run out of storage/);
-        await press('Close');
+        await pressButton('Close');
       },
     );
 
   await chooseTypedBackup();
-  await whileDiskIsFull(() => press('Merge'));
+  await whileDiskIsFull(() => pressButton('Merge'));
   await expectText('0 notes on this device');
 
   await chooseTypedBackup();
-  await press('Merge');
+  await pressButton('Merge');
   await expectText(/2 notes added/);
-  await whileDiskIsFull(() => press('Undo restore'));
-  await press('Undo restore');
+  await whileDiskIsFull(() => pressButton('Undo restore'));
+  await pressButton('Undo restore');
   await expectText('Restore undone');
   await expectText('0 notes on this device');
 });

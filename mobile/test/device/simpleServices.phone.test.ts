@@ -26,6 +26,7 @@ test('storage gives many values in the order asked, with null for a missing one'
 });
 
 test('storage never lets AsyncStorage join two reads', async () => {
+  jest.useRealTimers();
   const log = [];
   const read = async ([key]) => {
     log.push(`start ${key}`);

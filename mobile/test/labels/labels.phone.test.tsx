@@ -6,10 +6,9 @@ import {
 import { phoneServices } from '@/device/expo/phoneServices';
 import { makeNote } from '../support/makeNote';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 import { storeOnPhone } from '../support/storeOnPhone';
 
-const press = async (name) =>
-  fireEvent.press(await screen.findByLabelText(name));
 const touch = (id, point) =>
   act(async () => fireGestureHandler(getByGestureTestId(id), [point]));
 
@@ -26,26 +25,26 @@ beforeEach(async () => {
 });
 
 test('colours and tags a note from its menu', async () => {
-  await press('Actions for Post');
-  await press('Recolour');
-  await press('Custom');
+  await pressButton('Actions for Post');
+  await pressButton('Recolour');
+  await pressButton('Custom');
   await touch('color-wheel', { x: 98, y: 196 });
   await touch('brightness-bar', { x: 124, y: 20 });
-  await press('Add colour');
+  await pressButton('Add colour');
   await screen.findByLabelText(/^Post, .*#008080/);
 
-  await press('Actions for Post');
-  await press('Edit tags');
+  await pressButton('Actions for Post');
+  await pressButton('Edit tags');
   await enter('New tag', '#초안');
   await screen.findByLabelText('Remove #초안');
-  await press('Done');
+  await pressButton('Done');
   expect(await screen.findByText('#008080 · Social · #초안')).toBeVisible();
 });
 
 test('renames a preset in the palette', async () => {
-  await press('Settings');
-  await press(/^Palette,/);
-  await press(/^Red,/);
+  await pressButton('Settings');
+  await pressButton(/^Palette,/);
+  await pressButton(/^Red,/);
   await enter('Name (optional)', 'x'.repeat(31));
   await screen.findByText('Use 30 characters or fewer.');
   await enter('Name (optional)', 'Urgent');
@@ -55,8 +54,8 @@ test('renames a preset in the palette', async () => {
 });
 
 test('says why a folder was not added, and keeps its name for another try', async () => {
-  await press('Settings');
-  await press(/^Folders,/);
+  await pressButton('Settings');
+  await pressButton(/^Folders,/);
   await enter('New folder', 'SOCIAL');
   await screen.findByText('That name is already in use.');
 
@@ -66,6 +65,6 @@ test('says why a folder was not added, and keeps its name for another try', asyn
   await enter('New folder', 'School');
   await screen.findByText(/run out of storage/);
   writing.mockRestore();
-  await press('Add');
+  await pressButton('Add');
   expect(await screen.findByLabelText('School, 0 notes')).toBeVisible();
 });

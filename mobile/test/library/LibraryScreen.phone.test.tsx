@@ -7,12 +7,11 @@ import {
 import { phoneServices } from '@/device/expo/phoneServices';
 import { makeNote } from '../support/makeNote';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 import { storeOnPhone } from '../support/storeOnPhone';
 
 const DISK_FULL = new Error('database or disk is full (code 13 SQLITE_FULL)');
 
-const press = async (name) =>
-  fireEvent.press(await screen.findByLabelText(name));
 const expectRows = (count) =>
   waitFor(() =>
     expect(screen.queryAllByTestId('note-row')).toHaveLength(count),
@@ -68,7 +67,7 @@ test('a long press taps and opens the menu', async () => {
   await expectRows(2);
   await act(async () => fireGestureHandler(getByGestureTestId('hold-post')));
   expect(tap).toHaveBeenCalledTimes(1);
-  await press('Duplicate');
+  await pressButton('Duplicate');
   await expectRows(3);
 });
 
@@ -84,29 +83,29 @@ test('only a long swipe that is let go deletes', async () => {
 
 test('tells of a full disk, and keeps offering an Undo that it blocked', async () => {
   await renderApp();
-  await press('Actions for Launch post');
-  await press('Delete');
+  await pressButton('Actions for Launch post');
+  await pressButton('Delete');
   await screen.findByText('Note deleted');
 
   const writing = jest
     .spyOn(phoneServices.storage, 'setMany')
     .mockRejectedValue(DISK_FULL);
-  await press('Undo');
+  await pressButton('Undo');
   await screen.findByText('The note could not be brought back');
   writing.mockRestore();
-  await press('Try again');
+  await pressButton('Try again');
   await expectRows(2);
 });
 
-test('says when the storage does not answer, and tries again', async () => {
-  const listing = jest
+test('a failed load can be retried', async () => {
+  const keysSpy = jest
     .spyOn(phoneServices.storage, 'keys')
     .mockRejectedValue(new Error('I/O error'));
   await renderApp();
-  await screen.findByText(/could( not)? be opened/);
+  await screen.findByText('Only your latest notes could be opened');
   expect(screen.queryByText(/No notes yet/)).toBeNull();
-  listing.mockRestore();
-  await press('Try again');
+  keysSpy.mockRestore();
+  await pressButton('Try again');
   await expectRows(2);
   expect(screen.queryByText(/be opened/)).toBeNull();
 });

@@ -9,6 +9,7 @@ import { AppState } from 'react-native';
 import { phoneServices } from '@/device/expo/phoneServices';
 import { App } from '../../App';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 
 jest.mock('expo-local-authentication', () => ({
   ...jest.requireActual('expo-local-authentication'),
@@ -20,8 +21,6 @@ const LOCKED = 'Your notes are locked';
 const listeners = new Set();
 let answer;
 
-const press = async (name) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 const reply = (success) => act(async () => answer({ success }));
 
 async function become(...states) {
@@ -56,7 +55,7 @@ test('leaving the app hides a draft from screen readers, and unlocking finds it 
   await startLocked();
   expect(screen.queryByRole('button', { name: 'New note' })).toBeNull();
   await reply(true);
-  await press('New note');
+  await pressButton('New note');
   fireEvent.changeText(await screen.findByLabelText('Note text'), 'My diary');
 
   await become('inactive', 'active');
@@ -89,7 +88,7 @@ test('a failure of the system keeps the lock, and Unlock asks again', async () =
   authenticateAsync.mockRejectedValueOnce(new Error('No activity'));
   await startLocked();
   await screen.findByText('They were not unlocked. Try again.');
-  await press('Unlock');
+  await pressButton('Unlock');
   await become('inactive', 'active');
   await reply(true);
   expect(screen.queryByText(LOCKED)).toBeNull();
@@ -98,7 +97,7 @@ test('a failure of the system keeps the lock, and Unlock asks again', async () =
 test('a device whose passcode was removed lets the writer in', async () => {
   getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.NONE);
   await renderApp();
-  await press('Settings');
+  await pressButton('Settings');
   await screen.findByText('Paused: this device has no passcode');
   fireEvent.press(screen.getByRole('switch', { name: 'App lock' }));
   expect(

@@ -10,7 +10,9 @@ export function willPickFolder() {
 }
 
 export function willRefuseFolder() {
-  jest.spyOn(Directory, 'pickDirectoryAsync').mockRejectedValueOnce(new Error('Refused'));
+  jest
+    .spyOn(Directory, 'pickDirectoryAsync')
+    .mockRejectedValueOnce(new Error('Refused'));
 }
 
 export function willPick(files) {

@@ -9,6 +9,6 @@ export async function renderApp() {
   useSnacks.setState([], true);
   useQuestions.setState([], true);
   const app = render(<App services={phoneServices} />);
-  await screen.findByRole('heading', { name: 'Inktally' }, { timeout: 30_000 });
+  await screen.findByRole('heading', { name: 'Inktally' });
   return app;
 }

@@ -11,6 +11,7 @@ import { phoneServices } from '@/device/expo/phoneServices';
 import * as toolbar from '@/editor/components/Toolbar';
 import * as library from '@/library/components/LibraryScreen';
 import { renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
 
 // React Native's own TextInput, so that the tests see what it tells the native view.
 jest.unmock('react-native/Libraries/Components/TextInput/TextInput');
@@ -20,8 +21,6 @@ const { Commands } =
     : require('react-native/Libraries/Components/TextInput/AndroidTextInputNativeComponent');
 
 const field = () => screen.getByLabelText('Note text');
-const press = async (name) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 const resize = (size) =>
   act(() =>
     Dimensions.set({
@@ -40,7 +39,7 @@ function type(text) {
 
 async function startNote(text) {
   const app = await renderApp();
-  await press('New note');
+  await pressButton('New note');
   await screen.findByLabelText('Note text');
   type(text);
   return app;
@@ -78,7 +77,7 @@ test.each(['inactive', 'background'])(
 
 test('undo sets the native text and caret once, even back to the text that it opened with', async () => {
   await startNote('oops');
-  await press('Undo typing');
+  await pressButton('Undo typing');
   expect(setText.mock.calls.map((call) => call.slice(1))).toEqual([
     [1, '', 0, 0],
   ]);

@@ -3,6 +3,7 @@ import axios from 'axios';
 import { getItemAsync } from 'expo-secure-store';
 import { AppState } from 'react-native';
 import { renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
 
 const SERVER = 'https://sync.example';
 const answers = {
@@ -24,10 +25,6 @@ const answers = {
   '/auth/logout': { ok: true },
 };
 
-const patiently = { timeout: 30_000 };
-const press = async (name) =>
-  fireEvent.press(await screen.findByRole('button', { name }, patiently));
-
 test('signs in, syncs on return to the foreground, and disconnects', async () => {
   const paths = [];
   axios.defaults.adapter = async ({ url }) => {
@@ -35,9 +32,9 @@ test('signs in, syncs on return to the foreground, and disconnects', async () =>
     return { status: 200, data: answers[paths.at(-1)] };
   };
   await renderApp();
-  await press('Settings');
-  await press('Storage location, Device only');
-  await press('Connect cloud drive');
+  await pressButton('Settings');
+  await pressButton('Storage location, Device only');
+  await pressButton('Connect cloud drive');
   expect(screen.getByLabelText('Password').props.secureTextEntry).toBe(true);
   fireEvent.changeText(screen.getByLabelText('Username'), '김작가');
   fireEvent.changeText(screen.getByLabelText('Password'), 'a password');
@@ -47,8 +44,8 @@ test('signs in, syncs on return to the foreground, and disconnects', async () =>
   );
   expect(paths).toEqual([]);
 
-  await press('Sign in');
-  await screen.findByText(/Last synced/, {}, patiently);
+  await pressButton('Sign in');
+  await screen.findByText(/Last synced/);
   expect(paths).toEqual(['/auth/login', '/notes?since=0']);
   expect(await getItemAsync('inktally.signIn')).toContain('refresh');
 
@@ -57,12 +54,12 @@ test('signs in, syncs on return to the foreground, and disconnects', async () =>
       if (event === 'change') listener('active');
     }
   });
-  await waitFor(() => expect(paths).toHaveLength(3), patiently);
+  await waitFor(() => expect(paths).toHaveLength(3));
 
-  await press('Disconnect');
+  await pressButton('Disconnect');
   await screen.findByText('Disconnect your cloud drive?');
-  await press('Disconnect');
-  await screen.findByText('Connect cloud drive', {}, patiently);
+  await pressButton('Disconnect');
+  await screen.findByText('Connect cloud drive');
   expect(paths.at(-1)).toBe('/auth/logout');
   expect(await getItemAsync('inktally.signIn')).toBeNull();
 });
