@@ -8,6 +8,7 @@ import {
   test,
 } from './support/app';
 import { expectAccessible } from './support/expectAccessible';
+import { putValue, STORAGE_DATABASE } from './support/indexedDb';
 import {
   chooseAction,
   expectTitles,
@@ -190,7 +191,9 @@ test('draws only what is in view of a long list, and keeps its place', async ({
 test('says that a record is unreadable, and lists the others', async ({
   page,
 }) => {
-  await openWithNotes(page, threeNotes(), [['notes:notes:0:torn', '{"ver']]);
+  await openWithNotes(page, threeNotes());
+  await putValue(page, STORAGE_DATABASE, 'notes:notes:0:truncated', '{"ver');
+  await page.reload();
   await expect(page.getByRole('alert')).toContainText(
     '1 note could not be opened',
   );

@@ -32,3 +32,8 @@ export async function paste(page, text) {
   await page.evaluate((copied) => navigator.clipboard.writeText(copied), text);
   await noteText(page).press('ControlOrMeta+v');
 }
+
+export async function openHistorySheet(page) {
+  await button(page, 'More').click();
+  await page.getByRole('button', { name: 'Version history' }).click();
+}

@@ -1,44 +1,40 @@
-import { createRequire } from 'node:module';
 import { button, expect } from './app';
-
-// The app's workspace is CommonJS.
-const require = createRequire(import.meta.url);
-const {
-  collectionOf,
-  makeNote,
-} = require('../../mobile/test/support/makeNote');
-const { openTestStore } = require('../../mobile/test/support/testStore');
-
-export { makeNote };
+import { createBackupFile, mergeBackup } from './files';
 
 export const rows = (page) => page.getByTestId('note-row');
 export const rowOf = (page, title) => rows(page).filter({ hasText: title });
 export const searchField = (page) =>
   page.getByRole('textbox', { name: 'Search notes' });
 
-/** Opens the app on a device that holds these notes, and any raw values given. */
-export async function openWithNotes(page, notes, rawValues = []) {
-  const { store, storage } = await openTestStore();
-  await store.restore(collectionOf(notes), 'merge');
+let createdNoteCount = 0;
 
-  await page.route(
-    '**/blank',
-    (route) => route.fulfill({ body: '', contentType: 'text/html' }),
-    { times: 1 },
-  );
-  await page.goto('/blank');
-  await page.evaluate(
-    (json) =>
-      new Promise((resolve) => {
-        const opening = indexedDB.open('inktally-storage');
-        opening.onupgradeneeded = () => {
-          const values = opening.result.createObjectStore('values');
-          for (const [key, value] of JSON.parse(json)) values.put(value, key);
-        };
-        opening.onsuccess = () => resolve(opening.result.close());
-      }),
-    JSON.stringify([...storage.values, ...rawValues]),
-  );
+/** Creates a backup note with `overrides` applied. Timestamps increase with each call. */
+export function makeNote(body, overrides = {}) {
+  createdNoteCount++;
+  const timestamp = 1_700_000_000_000 + createdNoteCount;
+  return {
+    id: `note-${createdNoteCount}`,
+    body,
+    colorId: null,
+    folderId: null,
+    tagIds: [],
+    target: null,
+    createdAt: timestamp,
+    updatedAt: timestamp,
+    ...overrides,
+  };
+}
+
+function createLabels(labelIds) {
+  return [...new Set(labelIds)].map((id) => ({ id, name: id, createdAt: 1 }));
+}
+
+/** Starts the app with `notes` stored. Each folder id and tag id is also that label's name. */
+export async function openWithNotes(page, notes) {
+  const folders = createLabels(notes.flatMap((note) => note.folderId ?? []));
+  const tags = createLabels(notes.flatMap((note) => note.tagIds));
+  await page.goto('/');
+  await mergeBackup(page, createBackupFile({ notes, folders, tags }));
   await page.goto('/');
 }
 
