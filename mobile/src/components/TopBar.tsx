@@ -7,7 +7,7 @@ import { IconButton } from './IconButton';
 import { InkText } from './InkText';
 
 interface Props {
-  title: string;
+  title: ReactNode;
   subtitle?: string;
   /** Starts the subtitle's line. */
   badge?: ReactNode;

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { InkText } from '@/components/InkText';
 import type { DraftText } from '../domain/DraftText';
-import { CountFigure } from './CountFigure';
+import { LiveCount } from './LiveCount';
 
 const SHOWN = ['charsWithSpaces', 'charsNoSpaces', 'words', 'lines'] as const;
 
@@ -14,13 +14,21 @@ export function CountBar({ text }: { text: DraftText }): ReactNode {
   return (
     <View className="flex-1 flex-row py-1.5">
       {SHOWN.map((name) => {
-        const strong = name === defaultUnit;
+        const isDefaultUnit = name === defaultUnit;
         return (
           <View key={name} accessible className="min-w-0 flex-1 items-center">
-            <CountFigure text={text} name={name} strong={strong} />
             <InkText
-              variant={strong ? 'captionStrong' : 'caption'}
-              tone={strong ? 'ink' : 'muted'}
+              testID={`count-${name}`}
+              variant={isDefaultUnit ? 'figureStrong' : 'figure'}
+              tone={isDefaultUnit ? 'ink' : 'soft'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              <LiveCount text={text} countName={name} />
+            </InkText>
+            <InkText
+              variant={isDefaultUnit ? 'captionStrong' : 'caption'}
+              tone={isDefaultUnit ? 'ink' : 'muted'}
               numberOfLines={1}
               adjustsFontSizeToFit
             >

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { TopBar } from '@/components/TopBar';
 import { ColorDot } from '@/labels/components/ColorDot';
 import { useLabelsOf } from '@/labels/hooks/useLabelsOf';
-import { useNoteWords } from '@/notes/hooks/useNoteWords';
 import { usePreference } from '@/preferences/hooks/usePreferences';
 import type { Draft } from '../domain/Draft';
+import { LiveTitle } from './LiveTitle';
 import { SaveButton } from './SaveButton';
 import { StatusPill } from './StatusPill';
 import { UndoButtons } from './UndoButtons';
@@ -26,20 +25,15 @@ export function EditorHeader({
   onBack,
   children,
 }: Props): ReactNode {
-  const { t } = useTranslation();
-  const words = useNoteWords();
-  const { note, labels, status } = useStore(draft.state);
+  const labels = useStore(draft.state, (state) => state.labels);
   const { color, summary } = useLabelsOf(labels);
-  const title = useStore(draft.text.state, ({ tally }) =>
-    words.title({ body: tally.text, conflictOf: note?.conflictOf ?? null }),
-  );
   const savesByHand = usePreference('autoSaveSec') === 0;
   const isCrowded = isNarrow || savesByHand;
   const pill = <StatusPill draft={draft} />;
 
   return (
     <TopBar
-      title={status === 'empty' ? t('editor.newNote') : title}
+      title={<LiveTitle draft={draft} />}
       subtitle={[color?.name, summary].filter(Boolean).join(' · ')}
       onBack={onBack}
       badge={
