@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { InkText } from '@/components/InkText';
 import { countText } from '@/counting/domain/countText';
-import { useCharCount } from '@/history/hooks/useCharCount';
+import { useDefaultCountUnit } from '@/preferences/hooks/useDefaultCountUnit';
 import { useDates } from '@/i18n/useDates';
 import type { Note } from '@/notes/types';
 
@@ -15,7 +15,7 @@ interface Props {
 export function ConflictSide({ name, note }: Props): ReactNode {
   const { t } = useTranslation();
   const { dayAndTime } = useDates();
-  const unit = useCharCount();
+  const unit = useDefaultCountUnit();
   const counts = useMemo(() => countText(note.body), [note.body]);
   return (
     <View

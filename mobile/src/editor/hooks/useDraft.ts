@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useDraftVersions } from '@/history/hooks/useDraftVersions';
 import { useNotesStore } from '@/notes/hooks/useNotesStore';
+import { useDefaultCountUnit } from '@/preferences/hooks/useDefaultCountUnit';
 import { usePreference } from '@/preferences/hooks/usePreferences';
 import { Draft } from '../domain/Draft';
 
@@ -10,10 +11,7 @@ export function useDraft(noteId: string, folderId?: string): Draft {
   const store = useNotesStore();
   const versions = useDraftVersions(noteId);
   const autoSaveSec = usePreference('autoSaveSec');
-  const defaultUnit =
-    usePreference('countMode') === 'noSpaces'
-      ? 'charsNoSpaces'
-      : 'charsWithSpaces';
+  const defaultUnit = useDefaultCountUnit();
   const [draft] = useState(
     () => new Draft({ store, versions, noteId, folderId, defaultUnit }),
   );

@@ -7,7 +7,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { countText } from '@/counting/domain/countText';
 import { useDates } from '@/i18n/useDates';
 import { isRoutine } from '../domain/thinning';
-import { useCharCount } from '../hooks/useCharCount';
+import { useDefaultCountUnit } from '@/preferences/hooks/useDefaultCountUnit';
 import type { Version, VersionReason } from '../types';
 import { VersionRow } from './VersionRow';
 
@@ -36,7 +36,7 @@ export function VersionList({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { dayAndTime } = useDates();
-  const unit = useCharCount();
+  const unit = useDefaultCountUnit();
   const current = useMemo(() => countText(currentText), [currentText]);
   const [rows, setRows] = useState(PAGE_ROWS);
 

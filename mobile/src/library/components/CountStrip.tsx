@@ -1,5 +1,5 @@
 import { colord } from 'colord';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { InkText, type TextVariant } from '@/components/InkText';
@@ -18,7 +18,10 @@ function variantOf(count: number): TextVariant {
   return count < 100_000 ? 'heading' : 'control';
 }
 
-export function CountStrip({ count, hex }: Props): ReactNode {
+export const CountStrip = memo(function CountStrip({
+  count,
+  hex,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const tint = hex && colord(hex).alpha(TINT).toRgbString();
   return (
@@ -34,4 +37,4 @@ export function CountStrip({ count, hex }: Props): ReactNode {
       </InkText>
     </View>
   );
-}
+});

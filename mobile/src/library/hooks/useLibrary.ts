@@ -1,5 +1,5 @@
 import { useLayoutEffect, useMemo, useState } from 'react';
-import { useCharCount } from '@/history/hooks/useCharCount';
+import { useDefaultCountUnit } from '@/preferences/hooks/useDefaultCountUnit';
 import { useNotesState } from '@/notes/hooks/useNotesState';
 import { useNotesStore } from '@/notes/hooks/useNotesStore';
 import { usePreference } from '@/preferences/hooks/usePreferences';
@@ -26,7 +26,7 @@ export function useLibrary(): Library {
   const tags = useNotesState((state) => state.tags);
   const palette = useNotesState((state) => state.palette);
   const sortBy = usePreference('sortBy');
-  const unit = useCharCount();
+  const unit = useDefaultCountUnit();
   const [shelf] = useState(() => new Shelf(store));
   const [query, setQuery] = useState('');
   const [asked, setFilter] = useState(NO_FILTER);
