@@ -72,7 +72,7 @@ export function Sheet({
                   role="heading"
                   variant="banner"
                   numberOfLines={2}
-                  className="flex-1 text-center"
+                  className="my-2 flex-1 text-center"
                 >
                   {title}
                 </InkText>

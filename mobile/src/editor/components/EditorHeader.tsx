@@ -27,26 +27,28 @@ export function EditorHeader({
 }: Props): ReactNode {
   const labels = useStore(draft.state, (state) => state.labels);
   const { color, summary } = useLabelsOf(labels);
-  const savesByHand = usePreference('autoSaveSec') === 0;
-  const isCrowded = isNarrow || savesByHand;
+  const isAutoSaveOff = usePreference('autoSaveSec') === 0;
+  const showsStatusInSubtitle = isNarrow || isAutoSaveOff;
+  const showsLabels = !(isNarrow && isAutoSaveOff);
+  const labelSummary = [color?.name, summary].filter(Boolean).join(' · ');
   const pill = <StatusPill draft={draft} />;
 
   return (
     <TopBar
       title={<LiveTitle draft={draft} />}
-      subtitle={[color?.name, summary].filter(Boolean).join(' · ')}
+      subtitle={showsLabels ? labelSummary : undefined}
       onBack={onBack}
       badge={
         <>
-          {isCrowded && pill}
-          {color && <ColorDot hex={color.hex} />}
+          {showsStatusInSubtitle && pill}
+          {showsLabels && color && <ColorDot hex={color.hex} />}
         </>
       }
     >
-      {!isCrowded && pill}
+      {!showsStatusInSubtitle && pill}
       <View className="flex-row items-center">
         <UndoButtons text={draft.text} />
-        {savesByHand && <SaveButton draft={draft} iconOnly={isNarrow} />}
+        {isAutoSaveOff && <SaveButton draft={draft} iconOnly={isNarrow} />}
         {children}
       </View>
     </TopBar>
