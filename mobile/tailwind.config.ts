@@ -27,13 +27,14 @@ export default {
       transparent: 'transparent',
       ...derive(themes.light, (_, role) => `var(--${role})`),
     },
-    fontFamily: derive(typefaces, (family) => [family, 'sans-serif']),
     fontSize: derive(typeScale, ([size, height]): [string, string] => [
       px(size),
       px(height),
     ]),
     borderRadius: derive(radii, px),
     extend: {
+      // On iOS and Android, the preset's `extend.fontFamily` would override a top-level `fontFamily`.
+      fontFamily: typefaces,
       spacing: derive(sizes, px),
       letterSpacing: { overline: px(OVERLINE_TRACKING) },
     },

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '@/design-system/hooks/useTheme';
+import { TEXT_INPUT_STYLE } from '@/design-system/tokens/typography';
 import { InkText } from './InkText';
 
 // `value` and `maxLength` break Korean composition on iOS. Use `defaultValue`,
@@ -41,6 +42,7 @@ export function TextField({
             'min-h-12 min-w-0 flex-1 rounded-lg border bg-inset px-3.5 py-2 font-sans text-heading text-ink',
             error ? 'border-danger' : 'border-line-field',
           )}
+          style={TEXT_INPUT_STYLE}
           {...input}
         />
         {trailing}

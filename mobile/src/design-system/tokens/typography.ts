@@ -18,3 +18,9 @@ export const typeScale = {
 } as const;
 
 export const OVERLINE_TRACKING = 2;
+
+/**
+ * Applies to every `TextInput`. An empty Android input has no line-height span,
+ * so font padding would size its caret and hint to Noto's 2.86 em bounding box.
+ */
+export const TEXT_INPUT_STYLE = { includeFontPadding: false } as const;

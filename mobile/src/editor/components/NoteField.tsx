@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { useStore } from 'zustand';
 import { useTheme } from '@/design-system/hooks/useTheme';
+import { TEXT_INPUT_STYLE } from '@/design-system/tokens/typography';
 import { useWritingStyle } from '@/preferences/hooks/useWritingStyle';
 import type { DraftText } from '../domain/DraftText';
 import { caretAt } from '../domain/ranges';
@@ -78,7 +79,7 @@ export const NoteField = memo(function NoteField({
         text.select(nativeEvent.selection)
       }
       className="flex-1 px-5 py-4 font-sans outline-none"
-      style={{ ...writingStyle, color: colors.ink }}
+      style={{ ...TEXT_INPUT_STYLE, ...writingStyle, color: colors.ink }}
     />
   );
 });

@@ -4,6 +4,7 @@ import { TextInput, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { useTheme } from '@/design-system/hooks/useTheme';
+import { TEXT_INPUT_STYLE } from '@/design-system/tokens/typography';
 
 interface Props {
   ref: Ref<TextInput>;
@@ -40,6 +41,7 @@ export function SearchField({
         onChangeText={onChange}
         onFocus={onFocus}
         className="min-h-touch min-w-0 flex-1 px-2 py-0 font-sans text-heading text-ink outline-none"
+        style={TEXT_INPUT_STYLE}
       />
       {!isEmpty && (
         <IconButton
