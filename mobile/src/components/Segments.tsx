@@ -26,7 +26,7 @@ export function Segments<T extends string | number>({
     <View
       role="radiogroup"
       aria-label={label}
-      className="max-w-full flex-row rounded-full bg-inset px-1"
+      className="max-w-full flex-row flex-wrap rounded-sheet bg-inset px-1"
     >
       {choices.map((choice) => {
         const checked = choice.value === value;

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { InkText } from '@/components/InkText';
 
 interface Props {
@@ -11,12 +11,16 @@ interface Props {
   children: ReactNode;
 }
 
+/** Fits the longest preset name at a font scale of 1. */
+const MIN_SWATCH_WIDTH = 52;
+
 export function Swatch({
   label,
   checked,
   onPress,
   children,
 }: Props): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
     <Pressable
       role={checked === undefined ? 'button' : 'radio'}
@@ -24,6 +28,7 @@ export function Swatch({
       aria-checked={checked}
       onPress={() => onPress()}
       className="w-1/5 items-center gap-0.5 py-1.5 active:opacity-60"
+      style={{ minWidth: MIN_SWATCH_WIDTH * fontScale }}
     >
       <View
         className={clsx(
