@@ -67,12 +67,12 @@ export function Sheet({
           <GestureDetector gesture={drag}>
             <View collapsable={false} className="px-2 pt-2.5">
               <View className="h-1 w-10 self-center rounded-full bg-line-strong" />
-              <View className="flex-row items-center pl-touch">
+              <View className="flex-row items-center py-1 pl-touch">
                 <InkText
                   role="heading"
                   variant="banner"
                   numberOfLines={2}
-                  className="my-2 flex-1 text-center"
+                  className="flex-1 text-center"
                 >
                   {title}
                 </InkText>
