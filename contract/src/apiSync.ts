@@ -85,6 +85,21 @@ export type ChangesPage = z.infer<typeof changesPageSchema>;
 
 export const storedAnswerSchema = z.object({ revision: revisionSchema });
 
+export const MAX_BATCH_NOTE_COUNT = 250;
+
+export const createNotesRequestSchema = z.object({
+  notes: z
+    .array(noteContentSchema.extend({ deletedAt: z.null().default(null) }))
+    .max(MAX_BATCH_NOTE_COUNT),
+});
+
+const createdNoteSchema = storedAnswerSchema.extend({ id: idSchema });
+export type CreatedNote = z.infer<typeof createdNoteSchema>;
+
+export const createNotesResponseSchema = z.object({
+  createdNotes: z.array(createdNoteSchema),
+});
+
 export const conflictAnswerSchema = apiErrorSchema.extend({
   /** Null when the server has never held this note. */
   note: remoteNoteSchema.nullable(),

@@ -2,6 +2,8 @@ import {
   apiErrorSchema,
   changesPageSchema,
   conflictAnswerSchema,
+  createNotesRequestSchema,
+  createNotesResponseSchema,
   MAX_NOTE_UNITS,
   NO_REVISION,
   noteContentSchema,
@@ -9,6 +11,7 @@ import {
   revisionSchema,
   storedAnswerSchema,
   type ChangesPage,
+  type CreatedNote,
   type LabelCollection,
   type NoteContent,
   type RemoteLabel,
@@ -121,6 +124,37 @@ export const notesRouter: FastifyPluginAsyncZod<{
       if (Number(query.since) > Number(changes.head))
         throw resetRefusal(caller);
       return pageOf(changes);
+    },
+  );
+
+  app.post(
+    '/notes',
+    {
+      bodyLimit: NOTE_REQUEST_BYTES,
+      schema: {
+        tags,
+        summary: 'Create several notes',
+        description:
+          'Skips each note whose id exists. Not atomic: an error can follow some writes.',
+        headers: syncHeaders,
+        body: createNotesRequestSchema,
+        response: { 200: createNotesResponseSchema, default: apiErrorSchema },
+      },
+    },
+    async ({ caller: { accountId }, body }) => {
+      const createdNotes: CreatedNote[] = [];
+      for (const note of body.notes) {
+        const result = await records.write(
+          accountId,
+          'notes',
+          note,
+          NO_REVISION,
+        );
+        if (result.stored) {
+          createdNotes.push({ id: note.id, revision: result.revision });
+        }
+      }
+      return { createdNotes };
     },
   );
 

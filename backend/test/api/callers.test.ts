@@ -34,6 +34,7 @@ const bodyFor = (route, text, updatedAt) =>
   /^(PUT|POST)/.test(route)
     ? plainNote('a', text, {
         updatedAt,
+        notes: [plainNote('a', text)],
         name: text,
         label: text,
         hex: '#12AB34',

@@ -2,6 +2,7 @@ import type {
   ApiErrorCode,
   ChangePasswordRequest,
   ChangesPage,
+  CreatedNote,
   Credentials,
   LabelCollection,
   NoteContent,
@@ -82,6 +83,8 @@ export interface SyncClient {
     note: NoteContent,
     revision: string | null,
   ): Promise<WriteResult>;
+  /** Stores `notes` in one request, skipping each whose id exists on the server. */
+  createNotes(scope: SyncScope, notes: NoteContent[]): Promise<CreatedNote[]>;
   /** Leaves a marker, also for a note that the server never held. */
   remove(
     scope: SyncScope,

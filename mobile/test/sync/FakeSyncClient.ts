@@ -1,4 +1,5 @@
 import {
+  createNotesRequestSchema,
   noteMarker,
   type ChangePasswordRequest,
   type Credentials,
@@ -115,6 +116,20 @@ export class FakeSyncClient implements SyncClient {
     return this.sendAs('push', scope, (server, me) =>
       server.writeNote(me, scope.epoch, note, revision),
     );
+  }
+
+  createNotes(scope: SyncScope, notes: NoteContent[]) {
+    return this.sendAs('createNotes', scope, (server, signIn) => {
+      if (!createNotesRequestSchema.safeParse({ notes }).success) {
+        throw new SyncError('invalid');
+      }
+      return notes.flatMap((note) => {
+        const result = server.writeNote(signIn, scope.epoch, note, null);
+        return result.status === 'stored'
+          ? [{ id: note.id, revision: result.revision }]
+          : [];
+      });
+    });
   }
 
   remove(scope: SyncScope, deletion: NoteDeletion, revision: string | null) {

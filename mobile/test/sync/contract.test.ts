@@ -74,6 +74,36 @@ describe.each([
     expect((await phone.pull(account, '0')).cursor).toBe('0');
   });
 
+  test('createNotes stores only the notes whose ids are new', async () => {
+    const { phone, account } = await twoDevices();
+    await phone.push(account, note('a', 'existing'), null);
+
+    const createdNotes = await phone.createNotes(account, [
+      note('a', 'replacement'),
+      note('b', 'new'),
+    ]);
+
+    expect(createdNotes).toEqual([{ id: 'b', revision: '2' }]);
+    const { notes } = await phone.pull(account, '0');
+    expect(notes).toMatchObject([{ body: 'existing' }, { body: 'new' }]);
+  });
+
+  test('createNotes rejects more than 250 notes', async () => {
+    const { phone, account } = await twoDevices();
+    const notes = Array.from({ length: 251 }, (_, index) =>
+      note(`note-${index}`, 'body'),
+    );
+
+    await failsWith(phone.createNotes(account, notes), 'invalid');
+  });
+
+  test('createNotes rejects a deleted note', async () => {
+    const { phone, account } = await twoDevices();
+    const notes = [note('a', 'body', { deletedAt: 1 })];
+
+    await failsWith(phone.createNotes(account, notes), 'invalid');
+  });
+
   test('carries every field of a note to another device', async () => {
     const { phone, tablet, account } = await twoDevices();
     const full = note('a/b 글', `${'가'.repeat(499_997)}\u0000\ud83d\ufeff`, {

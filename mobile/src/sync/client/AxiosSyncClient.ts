@@ -2,6 +2,7 @@ import {
   API_ERROR_STATUS,
   changesPageSchema,
   conflictAnswerSchema,
+  createNotesResponseSchema,
   doneAnswerSchema,
   EPOCH_HEADER,
   labelAnswerSchemas,
@@ -12,6 +13,7 @@ import {
   storedAnswerSchema,
   type ChangePasswordRequest,
   type ChangesPage,
+  type CreatedNote,
   type Credentials,
   type LabelCollection,
   type NoteContent,
@@ -124,6 +126,14 @@ export class AxiosSyncClient implements SyncClient {
     return note.body.length > LONG_NOTE_UNITS
       ? this.longUploads.runExclusive(write)
       : write();
+  }
+
+  async createNotes(
+    scope: SyncScope,
+    notes: NoteContent[],
+  ): Promise<CreatedNote[]> {
+    const response = await this.send(post('/notes', { notes }), scope);
+    return bodyOf(response, createNotesResponseSchema).createdNotes;
   }
 
   remove(

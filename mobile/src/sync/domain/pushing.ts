@@ -2,6 +2,7 @@ import type { RemoteNote } from '@inktally/contract';
 import { batchesOf } from '@/notes/domain/batches';
 import type { Delivery, NoteEntry } from '@/notes/domain/entries';
 import { SyncError, type WriteResult } from '../types';
+import { uploadNewNotes } from './batchUpload';
 import type { Exchange } from './exchange';
 
 const REQUESTS_AT_ONCE = 6;
@@ -75,8 +76,9 @@ async function pushBatch(
   batch: readonly NoteEntry[],
 ): Promise<boolean> {
   const { replica, refusals, step } = exchange;
-  const queue = [...batch];
-  const deliveries: Delivery[] = [];
+  const deliveries = await uploadNewNotes(exchange, batch);
+  const uploadedEntries = new Set(deliveries.map(({ sent }) => sent));
+  const queue = batch.filter((entry) => !uploadedEntries.has(entry));
   const rivals: RemoteNote[] = [];
   let conflicted = false;
 

@@ -72,6 +72,7 @@ describe('the queue', () => {
 
   test('goes on past a refused note, and offers it again when asked', async () => {
     const { a, id, onServer } = await twoDevices();
+    a.client.failNext('tooLarge', 'createNotes');
     a.client.failNext('tooLarge', 'push');
     const [huge] = await a.store.addNotes([
       { body: 'huge' },
