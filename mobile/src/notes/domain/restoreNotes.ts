@@ -73,7 +73,8 @@ export async function planRestore(
       plan.added.push(putBack(ledger, incoming));
     } else if (mode === 'merge') {
       await planMerge(ledger, plan, stored, incoming);
-    } else if (!isSame(stored, incoming)) {
+    } else if (!isSame(stored, incoming) || stored.conflictOf !== null) {
+      // An unchanged conflict copy is saved too, because another device may be deleting it as redundant.
       plan.updated.push(putBack(ledger, incoming));
     }
   });

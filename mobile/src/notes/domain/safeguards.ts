@@ -1,24 +1,27 @@
 import type { NoteEntry } from './entries';
 import type { Ledger } from './Ledger';
-import { createResaveTextId } from './lineage';
+import { createResaveTextId, grewFrom } from './lineage';
 import { savesToKeepCopies } from './outgrownCopies';
 import { nextSave } from './versions';
 
 /**
- * A copy can arrive before the text that beat it, and then looks like a needless
- * twin of its original. Saving the original anew makes that text conflict again,
- * where it would have overwritten the only one left.
+ * A conflict copy can be pulled before the winning version, while its original
+ * still holds the losing body. If such a copy is in `overwrittenIds`, this re-saves
+ * the original, so that the winner conflicts with that body instead of replacing it.
  */
-function savesToOutliveTwins(
+function createOriginalResaves(
   { catalog, crypto }: Ledger,
-  givenUp: ReadonlySet<string>,
+  overwrittenIds: ReadonlySet<string>,
 ): NoteEntry[] {
   const originals = new Set<NoteEntry>();
-  for (const id of givenUp) {
+  for (const id of overwrittenIds) {
     const copy = catalog.live(id)?.value;
     const original = copy && catalog.live(copy.conflictOf);
-    if (!original || givenUp.has(original.value.id)) continue;
-    if (original.value.body === copy.body) originals.add(original);
+    if (!original || overwrittenIds.has(original.value.id)) continue;
+    const holdsLosingBody =
+      original.value.body === copy.body ||
+      grewFrom(copy.lineage, original.value.lineage);
+    if (holdsLosingBody) originals.add(original);
   }
   return [...originals].map((entry) =>
     nextSave(
@@ -38,12 +41,12 @@ export function safeguards(
   ledger: Ledger,
   writes: readonly NoteEntry[],
 ): NoteEntry[] {
-  const givenUp = new Set(writes.map(({ value }) => value.id));
-  const keeps = savesToKeepCopies(ledger, givenUp);
-  const twins = savesToOutliveTwins(ledger, givenUp);
+  const overwrittenIds = new Set(writes.map(({ value }) => value.id));
+  const keeps = savesToKeepCopies(ledger, overwrittenIds);
+  const resaves = createOriginalResaves(ledger, overwrittenIds);
   return [
     ...new Map(
-      [...keeps, ...twins].map((save) => [save.value.id, save]),
+      [...keeps, ...resaves].map((save) => [save.value.id, save]),
     ).values(),
   ];
 }

@@ -101,9 +101,19 @@ export function nextSave(
   return queued(current, { ...content, lineage });
 }
 
-/** The writer's deletion of a copy also covers its being kept elsewhere. */
-function deletedWith({ lineage, conflictOf }: NoteContent): string[] {
-  return conflictOf === null ? lineage : [...lineage, keptId(lineage)];
+const OVERRIDDEN_KEEP_SAVE_COUNT = 4;
+
+/**
+ * For a conflict copy, appends the ids of its next keep saves, so that a user's
+ * deletion takes precedence over those that another device makes concurrently.
+ */
+function getDeletionLineage({ lineage, conflictOf }: NoteContent): string[] {
+  if (conflictOf === null) return lineage;
+  const saveIds = [...lineage];
+  for (let index = 0; index < OVERRIDDEN_KEEP_SAVE_COUNT; index++) {
+    saveIds.push(keptId(saveIds));
+  }
+  return saveIds;
 }
 
 /** The marker that deletes `current`, and any other version in `lineage`. */
@@ -111,7 +121,7 @@ export function nextDeletion(
   current: NoteEntry,
   deletedAt: number,
   fresh: string,
-  lineage = deletedWith(current.value),
+  lineage = getDeletionLineage(current.value),
 ): NoteEntry {
   const oldId = latest(lineage);
   const id = saveId({ text: oldId, labels: oldId, life: fresh });
