@@ -27,36 +27,47 @@ async function receiveNotes(
   const { catalog, crypto } = ledger;
   const copies: NoteEntry[] = [];
   const deletedIds: string[] = [];
-  const news = notes.filter(
+  const changedNotes = notes.filter(
     ({ id, remoteRevision }) =>
       catalog.entries.get(id)?.revision !== remoteRevision,
   );
-  const entries = await mapTexts(news, async (remote): Promise<NoteEntry> => {
-    const theirs = await vouchFor(remote, crypto);
-    const local = catalog.entries.get(remote.id);
-    const { note, loser, recalled }: Merged = local
-      ? mergeVersions(local, theirs, () => crypto.uuid())
-      : { note: theirs };
-    if (loser) {
-      const copy = await conflictCopyOf(ledger, loser);
-      copies.push(...(recalled ? [putBack(ledger, copy.note)] : copy.toStore));
-    }
-    const deletes = !isLive(note) && (!local || isLive(local.value));
-    if (deletes) deletedIds.push(note.id);
-    const unsent =
-      loser || local?.status === 'conflict' ? 'conflict' : 'pending';
-    return {
-      kind: 'notes',
-      value: note,
-      status: note === theirs ? 'synced' : unsent,
-      revision: remote.remoteRevision,
-      sharedSave: latest(theirs.lineage),
-      relabelled: local && note !== theirs ? local.relabelled : [],
-      purgeDue: deletes || (!isLive(note) && Boolean(local?.purgeDue)),
-    };
-  });
-  await ledger.commit('pull', [copies, entries]);
+  const entries = await mapTexts(
+    changedNotes,
+    async (remote): Promise<NoteEntry> => {
+      const theirs = await vouchFor(remote, crypto);
+      const local = catalog.entries.get(remote.id);
+      const { note, loser, recalled }: Merged = local
+        ? mergeVersions(local, theirs, () => crypto.uuid())
+        : { note: theirs };
+      if (loser) {
+        const copy = await conflictCopyOf(ledger, loser);
+        copies.push(
+          ...(recalled ? [putBack(ledger, copy.note)] : copy.toStore),
+        );
+      }
+      const deletes = !isLive(note) && (!local || isLive(local.value));
+      if (deletes) deletedIds.push(note.id);
+      const unsent =
+        loser || local?.status === 'conflict' ? 'conflict' : 'pending';
+      return {
+        kind: 'notes',
+        value: note,
+        status: note === theirs ? 'synced' : unsent,
+        revision: remote.remoteRevision,
+        sharedSave: latest(theirs.lineage),
+        relabelled: local && note !== theirs ? local.relabelled : [],
+        purgeDue: deletes || (!isLive(note) && Boolean(local?.purgeDue)),
+      };
+    },
+  );
+  const copyIds = new Set(copies.map(({ value }) => value.id));
+  const mergedEntries = entries.filter(({ value }) => !copyIds.has(value.id));
+  await ledger.commit('pull', [copies, mergedEntries]);
   await purge(ledger, deletedIds, 'pull');
+
+  // The server's version of a copy created above must merge with it, not overwrite it.
+  const remoteCopies = changedNotes.filter(({ id }) => copyIds.has(id));
+  if (remoteCopies.length > 0) await receiveNotes(ledger, remoteCopies);
 }
 
 /** The newer label wins, and a tie goes to the server's, as it does there. */

@@ -65,13 +65,17 @@ export async function restore(
       before: catalog.entries.get(value.id)?.value,
       after: value,
     }));
+  const restoredIds = new Set(restored.map(({ after }) => after.id));
+  const unchangedCopies = [...catalog.copyIds]
+    .filter((id) => !restoredIds.has(id))
+    .flatMap((id) => catalog.live(id)?.value ?? []);
   const labelsBefore = catalog.labels.all();
 
   async function undo(
     labelsAfter: readonly LabelEntry[],
     onUndoProgress?: Progress,
   ): Promise<void> {
-    const back = await planUndo(ledger, restored);
+    const back = await planUndo(ledger, restored, unchangedCopies);
     const labelsBack = labelsToPutBack(ledger, labelsBefore, labelsAfter);
     await carryOut(ledger, back, labelsBack, onUndoProgress);
     await purgeRemoved(ledger, back);

@@ -5,7 +5,7 @@ import { conflictCopyOf } from './conflictCopies';
 import { putBack } from './editing';
 import type { NoteEntry } from './entries';
 import type { Ledger } from './Ledger';
-import { holds, latest } from './lineage';
+import { grewFrom, holds, latest } from './lineage';
 import { ahead } from './merging';
 import { differingLabels, isLive, nextDeletion, vouchFor } from './versions';
 
@@ -93,12 +93,29 @@ export interface RestoredNote {
   after: NoteContent;
 }
 
+/** Returns saves that recreate each of `conflictCopies` that is now deleted and that a restored body superseded. */
+function recreateSupersededCopies(
+  ledger: Ledger,
+  restored: readonly RestoredNote[],
+  conflictCopies: readonly NoteContent[],
+): NoteEntry[] {
+  return conflictCopies
+    .filter((copy) => !ledger.catalog.live(copy.id))
+    .filter((copy) =>
+      restored.some(({ after }) => grewFrom(after.lineage, copy.lineage)),
+    )
+    .map((copy) => putBack(ledger, copy));
+}
+
+/** `unchangedCopies` are the conflict copies that existed before the restore and are not in `restored`. */
 export async function planUndo(
   ledger: Ledger,
   restored: readonly RestoredNote[],
+  unchangedCopies: readonly NoteContent[],
 ): Promise<NotePlan> {
   const { catalog, crypto } = ledger;
   const plan = emptyPlan();
+  plan.added = recreateSupersededCopies(ledger, restored, unchangedCopies);
   const stillNeeded = new Set<string>();
   for (const { before, after } of restored) {
     const current = catalog.live(after.id);

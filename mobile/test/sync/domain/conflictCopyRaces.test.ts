@@ -83,3 +83,29 @@ test('a deleted copy stays deleted after two concurrent keep saves', async () =>
 
   expect(deviceA.store.fateOf(copyId)).toBe('deleted');
 });
+
+test("an undone deletion survives its copy's marker in the same page as the winner", async () => {
+  goOffline(deviceA);
+  await sync(deviceB);
+  await deviceB.store.deleteNote(getCopyId(deviceB));
+
+  await deviceA.store.deleteNote(noteId);
+  await deviceA.store.undoDelete(noteId);
+  await syncAfterUndoTimeout();
+
+  expect(bodiesOf(deviceA.store)).toEqual(['newer', 'older']);
+});
+
+test('undoing a restore recreates the copy that the restored body superseded', async () => {
+  goOffline(deviceA);
+  await sync(deviceB);
+  deviceA.clock.tick(2000);
+  await write(deviceA, noteId, 'older, edited');
+  const backup = await deviceA.store.snapshot();
+  const receipt = await deviceB.store.restore(backup, 'merge');
+  await sync(deviceB);
+
+  await receipt.undo();
+
+  expect(bodiesOf(deviceB.store)).toEqual(['newer', 'older']);
+});
