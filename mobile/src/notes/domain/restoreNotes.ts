@@ -116,7 +116,8 @@ export async function planUndo(
   const { catalog, crypto } = ledger;
   const plan = emptyPlan();
   plan.added = recreateSupersededCopies(ledger, restored, unchangedCopies);
-  const stillNeeded = new Set<string>();
+  // Pre-restore bodies that cannot return to their own note. No note that holds one is removed.
+  const retainedBodies = new Set<string>();
   for (const { before, after } of restored) {
     const current = catalog.live(after.id);
     const asRestored = isLive(after) && current?.value.body === after.body;
@@ -132,16 +133,19 @@ export async function planUndo(
       );
     } else if (!current) {
       // A note deleted since the restore stays deleted.
-      if (!isLive(after)) plan.added.push(putBack(ledger, before));
+      if (isLive(after)) retainedBodies.add(before.body);
+      else plan.added.push(putBack(ledger, before));
     } else if (asRestored) {
       if (isSame(current.value, before)) continue;
       plan.updated.push(putBack(ledger, before));
     } else if (current.value.body !== before.body) {
       const { note } = await conflictCopyOf(ledger, before);
       plan.copied.push(putBack(ledger, note));
-      stillNeeded.add(note.id);
+      retainedBodies.add(before.body);
     }
   }
-  plan.removed = plan.removed.filter(({ value }) => !stillNeeded.has(value.id));
+  plan.removed = plan.removed.filter(
+    ({ value }) => !retainedBodies.has(ledger.shown(value.id).body),
+  );
   return plan;
 }

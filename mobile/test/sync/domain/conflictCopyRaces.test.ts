@@ -109,3 +109,13 @@ test('undoing a restore recreates the copy that the restored body superseded', a
 
   expect(bodiesOf(deviceB.store)).toEqual(['newer', 'older']);
 });
+
+test('undoing a restore keeps the copy of the earlier body if its note was deleted', async () => {
+  const backup = await deviceB.store.snapshot();
+  const receipt = await deviceA.store.restore(backup, 'merge');
+  await deviceA.store.deleteNote(noteId);
+
+  await receipt.undo();
+
+  expect(bodiesOf(deviceA.store)).toEqual(['older']);
+});
