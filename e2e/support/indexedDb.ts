@@ -14,9 +14,8 @@ function callObjectStore(page, databaseName, methodName, args = []) {
         openRequest.onsuccess = () => {
           const database = openRequest.result;
           const transaction = database.transaction('values', 'readwrite');
-          const request = transaction
-            .objectStore('values')
-            [methodName](...args);
+          const objectStore = transaction.objectStore('values');
+          const request = objectStore[methodName](...args);
           transaction.oncomplete = () => resolve(request.result);
           database.close();
         };

@@ -6,7 +6,7 @@ import { Sheet } from '@/components/Sheet';
 import type { Tally, TextRange } from '@/counting/types';
 import { NoSections } from './NoSections';
 import { QuestionSheet } from './QuestionSheet';
-import { SectionCard } from './SectionCard';
+import { AnswerCard } from './AnswerCard';
 import { SectionsTotal } from './SectionsTotal';
 
 interface Props {
@@ -66,7 +66,7 @@ export function SectionsSheet({
         data={sections}
         keyExtractor={({ headingStart }) => String(headingStart)}
         renderItem={({ item, index }) => (
-          <SectionCard
+          <AnswerCard
             text={text}
             section={item}
             index={index}

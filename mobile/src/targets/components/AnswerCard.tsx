@@ -19,7 +19,7 @@ interface Props {
   onSelect: (range: TextRange) => void;
 }
 
-export function SectionCard({
+export function AnswerCard({
   text,
   section,
   index,
