@@ -143,7 +143,9 @@ export class Disk {
     const ids = new Set<string | undefined>(
       records.filter(({ kind }) => kind === 'notes').map(({ id }) => id),
     );
-    const keys = await this.storage.keys();
+    const keys = await this.storage.keys().catch((cause) => {
+      throw new StorageError(cause);
+    });
     await this.remove([
       ...records.map(recordKey),
       ...keys.filter((key) => ids.has(pieceOwner(key))),
