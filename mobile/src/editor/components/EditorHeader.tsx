@@ -26,11 +26,10 @@ export function EditorHeader({
   children,
 }: Props): ReactNode {
   const labels = useStore(draft.state, (state) => state.labels);
-  const { color, summary } = useLabelsOf(labels);
+  const { colorHex, labelSummary } = useLabelsOf(labels);
   const isAutoSaveOff = usePreference('autoSaveSec') === 0;
   const showsStatusInSubtitle = isNarrow || isAutoSaveOff;
   const showsLabels = !(isNarrow && isAutoSaveOff);
-  const labelSummary = [color?.name, summary].filter(Boolean).join(' · ');
   const pill = <StatusPill draft={draft} />;
 
   return (
@@ -41,7 +40,7 @@ export function EditorHeader({
       badge={
         <>
           {showsStatusInSubtitle && pill}
-          {showsLabels && color && <ColorDot hex={color.hex} />}
+          {showsLabels && colorHex && <ColorDot hex={colorHex} />}
         </>
       }
     >

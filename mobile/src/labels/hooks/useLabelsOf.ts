@@ -3,9 +3,9 @@ import { useNoteWords } from '@/notes/hooks/useNoteWords';
 import type { NoteLabels } from '@/notes/types';
 
 export interface ShownLabels {
-  color: { hex: string; name: string } | null;
-  /** The folder and the tags: "Social · #travel #draft". */
-  summary: string;
+  colorHex: string | undefined;
+  /** The colour's name, the folder's name and the tags, joined for display. */
+  labelSummary: string;
 }
 
 export function useLabelsOf({
@@ -23,8 +23,13 @@ export function useLabelsOf({
   const hashtags = tagIds
     .flatMap((tagId) => tags.find(({ id }) => id === tagId) ?? [])
     .map(({ name }) => `#${name}`);
+  const labelNames = [
+    color && words.color(color),
+    folder?.name,
+    hashtags.join(' '),
+  ];
   return {
-    color: color ? { hex: color.hex, name: words.color(color) } : null,
-    summary: [folder?.name, hashtags.join(' ')].filter(Boolean).join(' · '),
+    colorHex: color?.hex,
+    labelSummary: labelNames.filter(Boolean).join(' · '),
   };
 }

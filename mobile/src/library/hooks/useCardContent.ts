@@ -49,7 +49,7 @@ export function useCardContent(
   const noteWords = useNoteWords();
   const targetWords = useTargetWords();
   const time = useDates().ago(note.updatedAt);
-  const { color, summary } = useLabelsOf(note);
+  const { colorHex, labelSummary: labels } = useLabelsOf(note);
   const { counts, progress, defaultUnit: unit } = useTally(shelf, note);
   const [title, snippet] = useMemo(
     () =>
@@ -65,7 +65,6 @@ export function useCardContent(
   if (note.syncState === 'pending') flags.push('pending');
   if (note.pinned) flags.push('pinned');
   const count = counts[unit];
-  const labels = [color?.name, summary].filter(Boolean).join(' · ');
   const target = progress && { progress, status: targetWords.status(progress) };
   const spoken = [
     title.text,
@@ -84,7 +83,7 @@ export function useCardContent(
     titleLines: note.conflictOf ? undefined : lines,
     snippet,
     count,
-    hex: color?.hex,
+    hex: colorHex,
     labels,
     time,
     flags,
