@@ -6,6 +6,7 @@ import {
   startNote,
   test,
 } from './support/app';
+import { readClipboard } from './support/browserState';
 import {
   expectCounts,
   expectSelection,
@@ -163,9 +164,7 @@ test('writing, copying and saving make no network request', async ({
   await startNote(page, ' Private 글\n');
   await button(page, 'Copy all').click();
   await expect(page.getByText('Copied')).toBeVisible();
-  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
-    ' Private 글\n',
-  );
+  expect(await readClipboard(page)).toBe(' Private 글\n');
   await button(page, 'Back').click();
   await expect(page.getByTestId('note-row')).toContainText('Private 글');
 

@@ -7,6 +7,7 @@ import {
   startNote,
   test,
 } from './support/app';
+import { readClipboard, setPageVisibility } from './support/browserState';
 import { saveStatus } from './support/editor';
 
 const rows = (page) => page.getByTestId('note-row');
@@ -86,10 +87,7 @@ test('going to the background saves a new note, which a restart finds at its add
 }) => {
   await pickSetting(page, 'Auto-save', 'Every 60 s');
   await startNote(page, 'In a hurry');
-  await page.evaluate(() => {
-    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
-    document.dispatchEvent(new Event('visibilitychange'));
-  });
+  await setPageVisibility(page, 'hidden');
   await expect(saveStatus(page)).toHaveText('Saved');
   await page.reload();
   await expect(noteText(page)).toHaveValue('In a hurry');
@@ -98,7 +96,6 @@ test('going to the background saves a new note, which a restart finds at its add
 test('a full disk leaves the text unsaved, says why, offers Copy and holds the way out', async ({
   page,
 }) => {
-  const clipboard = () => page.evaluate(() => navigator.clipboard.readText());
   await startNote(page, 'Precious');
   const freeSpace = await page.evaluateHandle(() => {
     const { put } = IDBObjectStore.prototype;
@@ -111,12 +108,12 @@ test('a full disk leaves the text unsaved, says why, offers Copy and holds the w
   await expect(page.getByRole('alert')).toContainText('run out of storage');
   await expect(saveStatus(page)).toHaveText('Unsaved');
   await button(page, 'Copy').click();
-  await expect.poll(clipboard).toBe('Precious');
+  await expect.poll(() => readClipboard(page)).toBe('Precious');
 
   await noteText(page).fill('Precious words');
   await button(page, 'Back').click();
   await button(dialog(page), 'Copy').click();
-  await expect.poll(clipboard).toBe('Precious words');
+  await expect.poll(() => readClipboard(page)).toBe('Precious words');
   await freeSpace.evaluate((free) => void free());
   await button(dialog(page), 'Try again').click();
   await expect(noteText(page)).toBeHidden();

@@ -1,4 +1,5 @@
 import { button, expect, noteText, startNote, test } from './support/app';
+import { readClipboard } from './support/browserState';
 import { expectAccessible } from './support/expectAccessible';
 import {
   expectGauge,
@@ -46,9 +47,7 @@ test('a 자기소개서 has one answer short, one within and one over, each copi
     const card = page.getByTestId('answer').nth(index);
     await expectGauge(card, 'answer', ...gauge);
     await button(card, /^Copy/).click();
-    await expect
-      .poll(() => page.evaluate(() => navigator.clipboard.readText()))
-      .toBe(text);
+    await expect.poll(() => readClipboard(page)).toBe(text);
   }
   await expect(page.getByTestId('answers-total')).toHaveText(
     '1,228 characters',

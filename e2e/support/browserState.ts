@@ -2,17 +2,15 @@ export function readClipboard(page) {
   return page.evaluate(() => navigator.clipboard.readText());
 }
 
-/** Emits the AppState transitions `background`, then `active`. */
-export async function suspendAndResumeApp(page) {
-  for (const visibilityState of ['hidden', 'visible']) {
-    await page.evaluate((value) => {
-      Object.defineProperty(document, 'visibilityState', {
-        value,
-        configurable: true,
-      });
-      document.dispatchEvent(new Event('visibilitychange'));
-    }, visibilityState);
-  }
+/** `AppState` reports 'hidden' as `background` and 'visible' as `active`. */
+export function setPageVisibility(page, visibilityState) {
+  return page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', {
+      value,
+      configurable: true,
+    });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, visibilityState);
 }
 
 export function denyShareRequests(page) {

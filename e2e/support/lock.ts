@@ -1,5 +1,5 @@
 import { button, expect } from './app';
-import { suspendAndResumeApp } from './browserState';
+import { setPageVisibility } from './browserState';
 
 // The dev entry's `DeviceGuard` authenticates through `window.confirm`.
 
@@ -19,6 +19,7 @@ export async function enableAppLock(page) {
 /** Resumes the app from the background and fails the authentication prompt. */
 export async function resumeWithoutAuthenticating(page) {
   page.once('dialog', (dialog) => dialog.dismiss());
-  await suspendAndResumeApp(page);
+  await setPageVisibility(page, 'hidden');
+  await setPageVisibility(page, 'visible');
   await expect(page.getByText('They were not unlocked')).toBeVisible();
 }

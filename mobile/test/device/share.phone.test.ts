@@ -19,11 +19,9 @@ const sharePlan = (text) =>
   });
 
 beforeEach(() => {
-  jest.useFakeTimers();
   shareAsync.mockReset();
   if (outbox.exists) outbox.delete();
 });
-afterEach(() => jest.useRealTimers());
 
 test('text goes to the system dialog, which may be dismissed', async () => {
   jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction' });
